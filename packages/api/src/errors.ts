@@ -1,0 +1,28 @@
+import type { ErrorBody } from './route';
+
+/** Our server understood the request and refused it, so nothing was changed. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly status: number;
+  readonly code: string;
+  readonly field: string | undefined;
+
+  constructor(status: number, body: ErrorBody) {
+    super(body.message);
+    this.status = status;
+    this.code = body.code;
+    this.field = body.field;
+  }
+}
+
+/**
+ * No usable answer came: no network, a time-out, a 5xx, or something else (a captive portal) answering in
+ * the server's place. The request may have been carried out.
+ */
+export class UnreachableError extends Error {
+  override readonly name = 'UnreachableError';
+
+  constructor(cause: unknown) {
+    super("Can't reach the server. Check your connection and try again.", { cause });
+  }
+}

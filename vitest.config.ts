@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+const systemTests = '**/*.system.test.ts';
+const elsewhere = ['**/node_modules/**', '**/dist/**', 'tests/phone/**'];
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'node',
+          include: ['**/*.test.ts'],
+          exclude: [...elsewhere, systemTests],
+          testTimeout: 60_000,
+          hookTimeout: 120_000,
+        },
+      },
+      {
+        test: {
+          name: 'system',
+          include: [systemTests],
+          exclude: elsewhere,
+          testTimeout: 180_000,
+          hookTimeout: 300_000,
+        },
+      },
+    ],
+  },
+});
