@@ -1,0 +1,15 @@
+import { hash } from 'node:crypto';
+import type { RandomBytes } from '@smart-lock/protocol';
+
+/** Tells an API key from a sign-in token, so that each is looked up in one place only. */
+export const API_KEY_PREFIX = 'slk_';
+
+/** A bearer secret of 256 bits. Store only its `hashSecret`. */
+export function newSecret(randomBytes: RandomBytes, prefix = ''): string {
+  return prefix + Buffer.from(randomBytes(32)).toString('base64url');
+}
+
+/** Random secrets cannot be guessed, so a fast hash is enough to make a stolen table useless. */
+export function hashSecret(secret: string): Buffer {
+  return hash('sha256', secret, 'buffer');
+}
