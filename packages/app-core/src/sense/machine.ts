@@ -1,0 +1,153 @@
+import { MINUTE_MS } from '@smart-lock/protocol';
+import { z } from 'zod';
+
+/** Shorter trips, such as taking out the bins, do not count as having left. */
+export const ARMING_MS = 5 * MINUTE_MS;
+/** How long the phone listens for the lock after entering the radius. An entry older than this is stale. */
+export const LISTEN_MS = 2 * MINUTE_MS;
+/** Geofences report late, so the lock may be heard a little before the entry. Longer ago, the user was already in. */
+const ENTRY_LAG_MS = 3 * MINUTE_MS;
+export const PROMPT_MS = 30 * MINUTE_MS;
+
+const absence = z.object({
+  since: z.number(),
+  /** From when the lock was silent and an accurate fix lay outside the radius. */
+  provenAt: z.number().optional(),
+  /** When the lock was first heard again. */
+  heardAt: z.number().optional(),
+  /** Set between entering the radius and the decision. */
+  enteredAt: z.number().optional(),
+  /** The kind of door by which this phone has since let its user in to the same home. */
+  otherDoor: z.enum(['bolt', 'access']).optional(),
+});
+
+/** What Sense remembers about one lock. Null while the user is at home, or not known to be away. */
+export const presence = absence.nullable();
+export type Absence = z.infer<typeof absence>;
+export type Presence = Absence | null;
+
+export type SenseInput =
+  | { type: 'exit'; at: number }
+  /** What the phone found on checking the exit reported at `at`. */
+  | { type: 'exit_checked'; at: number; found: 'gone' | 'lock_heard' | 'still_inside' | 'unclear' }
+  | { type: 'heard'; at: number }
+  | { type: 'enter'; at: number; now: number }
+  /** The first fix after an entry. */
+  | { type: 'located'; outside: boolean; auto: boolean }
+  | {
+      type: 'at_door';
+      /** The user was seen walking up, so the entry was fresh and they are not indoors already. */
+      approached: boolean;
+      unlocked: boolean;
+      /** When any door of the home was last unlocked. */
+      lastUnlockAt: number | null;
+      shared: boolean;
+    }
+  | { type: 'not_reached' }
+  /** This phone operated a door of the home over Bluetooth. */
+  | { type: 'used' }
+  | { type: 'other_door_used'; door: 'bolt' | 'access' };
+
+export type PromptReason = 'arrived' | 'unproven' | 'not_reached' | 'maybe_inside' | 'next_door';
+export type SkipReason =
+  'lock_heard' | 'still_inside' | 'stale' | 'already_home' | 'already_unlocked' | 'came_in' | 'other_door';
+
+export type SenseEffect =
+  | { type: 'check_exit' | 'locate' | 'listen' | 'unlock' }
+  | { type: 'left'; proven: boolean }
+  | { type: 'too_short'; awayMs: number }
+  | { type: 'prompt'; reason: PromptReason }
+  | { type: 'skip'; reason: SkipReason };
+
+export interface Step {
+  presence: Presence;
+  effect?: SenseEffect;
+}
+
+const prompt = (reason: PromptReason): Step => ({ presence: null, effect: { type: 'prompt', reason } });
+const skip = (reason: SkipReason): Step => ({ presence: null, effect: { type: 'skip', reason } });
+
+type Input<Type extends SenseInput['type']> = Extract<SenseInput, { type: Type }>;
+
+function exitChecked(away: Absence, { at, found }: Input<'exit_checked'>): Step {
+  if (found === 'lock_heard' || found === 'still_inside') return skip(found);
+  const proven = found === 'gone';
+  return {
+    presence: proven ? { ...away, provenAt: away.provenAt ?? at } : away,
+    effect: away.since === at ? { type: 'left', proven } : undefined,
+  };
+}
+
+function enter(away: Absence, { at, now }: Input<'enter'>): Step {
+  // An arrival that a kill cut short goes on from its first entry, and gets no fresh two minutes.
+  if (away.enteredAt !== undefined) {
+    const sinceEntry = now - away.enteredAt;
+    if (sinceEntry < 0 || sinceEntry > PROMPT_MS) return skip('stale');
+    return sinceEntry > LISTEN_MS ? prompt('not_reached') : { presence: away, effect: { type: 'locate' } };
+  }
+  if (now - at > LISTEN_MS) return skip('stale');
+  if (away.heardAt !== undefined && at - away.heardAt > ENTRY_LAG_MS) return skip('already_home');
+  const awayMs = (away.heardAt ?? at) - away.since;
+  if (awayMs < ARMING_MS) return { presence: null, effect: { type: 'too_short', awayMs } };
+  return { presence: { ...away, enteredAt: at }, effect: { type: 'locate' } };
+}
+
+function afterOtherDoor(door: 'bolt' | 'access'): Step {
+  // Past a building's entrance, the user's own door is still ahead.
+  return door === 'access' ? prompt('next_door') : skip('other_door');
+}
+
+function located(away: Absence, enteredAt: number, { outside, auto }: Input<'located'>): Step {
+  if (outside) return { presence: { ...away, enteredAt: undefined } };
+  if (away.otherDoor) return afterOtherDoor(away.otherDoor);
+  if (!auto) return prompt('arrived');
+  if (away.provenAt === undefined || enteredAt - away.provenAt < ARMING_MS) return prompt('unproven');
+  return { presence: away, effect: { type: 'listen' } };
+}
+
+function atDoor(away: Absence, enteredAt: number, door: Input<'at_door'>): Step {
+  if (away.otherDoor) return afterOtherDoor(away.otherDoor);
+  if (door.unlocked) return skip('already_unlocked');
+  const lastUnlockAt = door.lastUnlockAt ?? -Infinity;
+  if (lastUnlockAt >= enteredAt) return door.shared ? prompt('maybe_inside') : skip('came_in');
+  if (!door.approached && lastUnlockAt > away.since) return prompt('maybe_inside');
+  return { presence: null, effect: { type: 'unlock' } };
+}
+
+/**
+ * Sense for one lock. It has no timers, since those stop in the background: the length of an absence is worked out at
+ * the entry. The caller stores the new presence before it acts on the effect, so an unlock spends its arming first.
+ */
+export function step(current: Presence, input: SenseInput): Step {
+  if (input.type === 'exit') {
+    // A repeated exit keeps the first one's time. After a sign of being home, it starts a new absence.
+    const wasHome = !current || current.heardAt !== undefined || current.otherDoor !== undefined;
+    const next = wasHome ? { since: input.at } : { ...current, enteredAt: undefined };
+    return { presence: next, effect: { type: 'check_exit' } };
+  }
+  if (!current) return { presence: null };
+
+  switch (input.type) {
+    case 'exit_checked':
+      return exitChecked(current, input);
+    case 'heard':
+      return { presence: { ...current, heardAt: current.heardAt ?? input.at } };
+    case 'enter':
+      return enter(current, input);
+    case 'used':
+      return { presence: null };
+    case 'other_door_used':
+      return { presence: { ...current, otherDoor: current.otherDoor === 'bolt' ? 'bolt' : input.door } };
+  }
+
+  const { enteredAt } = current;
+  if (enteredAt === undefined) return { presence: current };
+  switch (input.type) {
+    case 'located':
+      return located(current, enteredAt, input);
+    case 'at_door':
+      return atDoor(current, enteredAt, input);
+    case 'not_reached':
+      return current.otherDoor ? afterOtherDoor(current.otherDoor) : prompt('not_reached');
+  }
+}
