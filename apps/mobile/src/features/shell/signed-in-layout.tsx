@@ -1,0 +1,22 @@
+import { Redirect, router, Stack, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { usePhone } from '../../lib/use-phone';
+import { phone } from '../../platform/phone';
+
+/** Guards every screen that needs an account, and follows what a tapped push or widget asks for. */
+export function SignedInLayout(): ReactElement {
+  const userId = usePhone((state) => state.user?.id);
+  const destination = usePhone((state) => state.destination);
+  const href = useUnstableGlobalHref();
+  // A link opened while signed out is kept for afterwards. The place where someone signed out is not.
+  const [next] = useState(userId === undefined && href !== '/' ? href : undefined);
+
+  useEffect(() => {
+    if (!destination || userId === undefined) return;
+    router.navigate(destination.path);
+    phone.arrived();
+  }, [destination, userId]);
+
+  if (userId === undefined) return <Redirect href={{ pathname: '/sign-in', params: next ? { next } : {} }} />;
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,35 @@
+import { describeDate, describeMinute, wallClock, type Role } from '@smart-lock/access';
+import type { Lock } from '@smart-lock/api';
+import { DAY_MS } from '@smart-lock/protocol';
+
+export const ROLE_NAMES: Record<Role, string> = { owner: 'Owner', admin: 'Admin', guest: 'Guest' };
+export const TYPE_NAMES: Record<Lock['type'], string> = { bolt: 'Deadbolt', access: 'Access unit' };
+
+/** `1 day`, `3 days` */
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** `Europe/Isle_of_Man` is `Isle of Man`. */
+export function cityOf(timezone: string): string {
+  return (timezone.split('/').at(-1) ?? timezone).replaceAll('_', ' ');
+}
+
+/** `Today`, `Yesterday`, `Tomorrow` or `12 Mar 2027` */
+export function describeDay(at: number, now: number, timezone: string): string {
+  const { date } = wallClock(at, timezone);
+  const daysAhead = (Date.parse(date) - Date.parse(wallClock(now, timezone).date)) / DAY_MS;
+  return ['Yesterday', 'Today', 'Tomorrow'][daysAhead + 1] ?? describeDate(date);
+}
+
+export function describeTime(at: number, timezone: string): string {
+  return describeMinute(wallClock(at, timezone).minute);
+}
+
+/** For the middle of a sentence: `14:05`, `14:05 tomorrow` or `14:05 on 12 Mar 2027` */
+export function describeWhen(at: number, now: number, timezone: string): string {
+  const day = describeDay(at, now, timezone);
+  const time = describeTime(at, timezone);
+  if (day === 'Today') return time;
+  return /^\d/.test(day) ? `${time} on ${day}` : `${time} ${day.toLowerCase()}`;
+}

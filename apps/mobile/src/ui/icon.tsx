@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useColors, type Tone } from './theme';
+
+/** Import each from `lucide-react-native/icons/<name>`: the package's index would bundle all of them. */
+export type IconShape = LucideIcon;
+
+interface IconProps {
+  shape: IconShape;
+  tone?: Tone;
+  size?: number;
+}
+
+export function Icon({ shape: Shape, tone = 'ink', size = 20 }: IconProps): ReactElement {
+  const color = useColors()[tone];
+  return (
+    <View aria-hidden>
+      <Shape color={color} size={size} strokeWidth={1.5} absoluteStrokeWidth />
+    </View>
+  );
+}

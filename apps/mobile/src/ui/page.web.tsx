@@ -1,0 +1,35 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, type ReactElement, type RefObject } from 'react';
+import { useColors, useScheme } from './theme';
+
+export function PageChrome(): ReactElement {
+  const colors = useColors();
+  const css = `
+    :root { color-scheme: ${useScheme()}; background: ${colors.ground}; -webkit-font-smoothing: antialiased; }
+    * { scrollbar-width: thin; scrollbar-color: ${colors.rule} transparent; }
+    :focus-visible { outline: 2px solid ${colors.accent}; outline-offset: 2px; }
+    h1:focus-visible, input:not([type]):focus-visible { outline: none; }
+    button { text-align: inherit; }
+  `;
+  return <style>{css}</style>;
+}
+
+/** Names the tab, and starts the keyboard and the screen reader at the heading of each new screen. */
+export function usePageTitle(title: string): RefObject<HTMLElement | null> {
+  const heading = useRef<HTMLElement>(null);
+  useFocusEffect(
+    useCallback(() => {
+      document.title = `${title} · Smart Lock`;
+    }, [title]),
+  );
+  useFocusEffect(
+    useCallback(() => {
+      const element = heading.current;
+      if (!element || !document.hasFocus() || element.closest('main')?.contains(document.activeElement))
+        return;
+      element.tabIndex = -1;
+      element.focus({ preventScroll: true });
+    }, []),
+  );
+  return heading;
+}

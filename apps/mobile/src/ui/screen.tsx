@@ -1,0 +1,152 @@
+import { router, type Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Inline } from './layout';
+import { usePageTitle } from './page';
+import { Text } from './text';
+import { FORM_WIDTH, makeStyles, space, TARGET, useColors, useWide } from './theme';
+import { toastError } from './toast';
+
+const WIDTHS = { form: FORM_WIDTH, full: 1120 };
+const GUTTER = 20;
+
+export interface ScreenProps {
+  title: string;
+  /** The annotation above the title: whose screen this is. */
+  caption?: string;
+  /** Shows a back button, which leads here when there is no history, as after a link. */
+  back?: Href;
+  /** Small buttons and tags at the far end of the header. */
+  actions?: ReactNode;
+  /** The main action. It is held at the bottom of a phone, and follows the content on a wide screen. */
+  footer?: ReactNode;
+  width?: keyof typeof WIDTHS;
+  /** Off for a screen that brings its own list. */
+  scroll?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children?: ReactNode;
+}
+
+export function goBack(fallback: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+/** The state of a pull-to-refresh control, which must spin for the user's pull and for no other fetch. */
+export function usePullToRefresh(refresh?: () => Promise<unknown>): {
+  refreshing: boolean;
+  onRefresh: () => void;
+} {
+  const [refreshing, setRefreshing] = useState(false);
+  const onRefresh = (): void => {
+    setRefreshing(true);
+    void refresh?.()
+      .catch(toastError)
+      .finally(() => setRefreshing(false));
+  };
+  return { refreshing, onRefresh };
+}
+
+function Header({ title, caption, back, actions }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const heading = usePageTitle(title);
+  return (
+    <View style={styles.header}>
+      <Inline style={styles.bar}>
+        {back !== undefined && (
+          <View style={styles.back}>
+            <IconButton label="Back" icon={ArrowLeft} onPress={() => goBack(back)} />
+          </View>
+        )}
+        {caption !== undefined && (
+          <Text variant="caption" numberOfLines={1}>
+            {caption}
+          </Text>
+        )}
+        <View style={styles.rule} />
+        {actions}
+      </Inline>
+      <Text ref={heading} variant="title" level={1} numberOfLines={2}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { footer, width = 'form', scroll = true, onRefresh, children } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const wide = useWide();
+  const insets = useSafeAreaInsets();
+  const pull = usePullToRefresh(onRefresh);
+  const gutter = wide ? space.huge : GUTTER;
+  const column = [
+    styles.column,
+    { maxWidth: WIDTHS[width] + 2 * gutter, paddingHorizontal: gutter },
+    !wide && styles.centered,
+  ];
+  const isFooterHeld = !!footer && !(wide && scroll);
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top + (wide ? space.xl : space.sm),
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <View style={column}>
+        <Header {...props} />
+      </View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl {...pull} tintColor={colors.accent} />}
+          contentContainerStyle={[
+            column,
+            styles.body,
+            !isFooterHeld && { paddingBottom: insets.bottom + space.xxl },
+          ]}
+        >
+          {children}
+          {!!footer && !isFooterHeld && (
+            <Column gap="sm" style={width === 'full' && styles.wideFooter}>
+              {footer}
+            </Column>
+          )}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+      {isFooterHeld && (
+        <View style={styles.footer}>
+          <Column gap="sm" style={[column, { paddingBottom: Math.max(insets.bottom, space.lg) }]}>
+            {footer}
+          </Column>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  column: { width: '100%' },
+  centered: { alignSelf: 'center' },
+  header: { paddingBottom: space.md },
+  bar: { minHeight: TARGET },
+  back: { marginLeft: -space.md, marginRight: -space.xs },
+  rule: { flex: 1, minWidth: space.sm, height: 1, marginLeft: space.xs, backgroundColor: colors.rule },
+  body: { flexGrow: 1, gap: space.xl, paddingTop: space.xs, paddingBottom: space.xl },
+  fill: { flex: 1, gap: space.md },
+  footer: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.rule },
+  wideFooter: { maxWidth: 320 },
+}));

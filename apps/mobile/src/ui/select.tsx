@@ -1,0 +1,79 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { RadioList, type ChoiceProps } from './choice';
+import { Field, Input, useFieldStyles } from './field';
+import { Icon } from './icon';
+import { Sheet } from './sheet';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const SEARCH_FROM = 12;
+const MOST_SHOWN = 60;
+
+/** One of many choices, picked in a sheet that gains a search box when the list is long. */
+export function Select<Value>({
+  options,
+  value,
+  onChange,
+  disabled,
+  placeholder = 'Choose',
+  ...field
+}: ChoiceProps<Value> & { placeholder?: string }): ReactElement {
+  const styles = useFieldStyles();
+  const [open, setOpen] = useState(false);
+  const [search, setSearch] = useState('');
+  const chosen = options.find((option) => option.value === value);
+  const needle = search.trim().toLowerCase();
+  const found = options.filter(({ label, detail = '' }) =>
+    `${label} ${detail}`.toLowerCase().includes(needle),
+  );
+  const close = (): void => {
+    setOpen(false);
+    setSearch('');
+  };
+  return (
+    <Field {...field}>
+      <Touchable
+        aria-label={`${field.label}: ${chosen?.label ?? placeholder}`}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+        style={[styles.box, styles.padded, !!field.error && styles.invalid]}
+      >
+        <Text tone={chosen && !disabled ? 'ink' : 'inkSoft'} numberOfLines={1}>
+          {chosen?.label ?? placeholder}
+        </Text>
+        <Icon shape={ChevronDown} tone="inkSoft" size={18} />
+      </Touchable>
+      {open && (
+        <Sheet title={field.label} onClose={close}>
+          {options.length >= SEARCH_FROM && (
+            <Input
+              label="Search"
+              hideLabel
+              placeholder="Search"
+              kind="search"
+              icon={Search}
+              value={search}
+              onChangeText={setSearch}
+            />
+          )}
+          <RadioList
+            label={field.label}
+            hideLabel
+            options={found.slice(0, MOST_SHOWN)}
+            value={value}
+            onChange={(picked) => {
+              close();
+              onChange(picked);
+            }}
+          />
+          {found.length === 0 && <Text variant="small">Nothing matches. Try fewer letters.</Text>}
+          {found.length > MOST_SHOWN && (
+            <Text variant="small">Search to find the other {found.length - MOST_SHOWN}.</Text>
+          )}
+        </Sheet>
+      )}
+    </Field>
+  );
+}

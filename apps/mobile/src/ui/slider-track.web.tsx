@@ -1,0 +1,32 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { SliderTrackProps } from './slider-track';
+import { TARGET, useColors } from './theme';
+
+export function SliderTrack({
+  label,
+  valueText,
+  onChange,
+  onCommit,
+  ...range
+}: SliderTrackProps): ReactElement {
+  const colors = useColors();
+  const input = useRef<HTMLInputElement>(null);
+  // React's onChange fires all through a drag. Only the DOM's own change event marks its end.
+  useEffect(() => {
+    const element = input.current;
+    const commit = (): void => onCommit?.(Number(element?.value));
+    element?.addEventListener('change', commit);
+    return () => element?.removeEventListener('change', commit);
+  }, [onCommit]);
+  return (
+    <input
+      {...range}
+      ref={input}
+      type="range"
+      aria-label={label}
+      aria-valuetext={valueText}
+      onChange={({ target }) => onChange(target.valueAsNumber)}
+      style={{ height: TARGET, margin: 0, accentColor: colors.accent }}
+    />
+  );
+}

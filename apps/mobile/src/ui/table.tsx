@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { Text } from './text';
+import { makeStyles, space } from './theme';
+
+export interface TableColumn<Item> {
+  title: string;
+  /** Keeps the title for screen readers alone, as over checkboxes or buttons. */
+  hideTitle?: boolean;
+  /** A share of the free width, 1 by default. */
+  flex?: number;
+  /** A fixed width, in place of a share. */
+  width?: number;
+  /** A string is set as body text. */
+  cell: (item: Item) => ReactNode;
+}
+
+interface TableProps<Item> {
+  label: string;
+  columns: readonly TableColumn<Item>[];
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+}
+
+function sizeOf({ flex = 1, width }: { flex?: number; width?: number }): ViewStyle {
+  return width === undefined ? { flex, minWidth: 0 } : { width };
+}
+
+export function Table<Item>({ label, columns, items, keyOf }: TableProps<Item>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="table" aria-label={label}>
+      <View role="row" style={[styles.row, styles.head]}>
+        {columns.map((column) => (
+          <View key={column.title} role="columnheader" style={sizeOf(column)}>
+            <Text variant="caption" numberOfLines={1} style={column.hideTitle && styles.unseen}>
+              {column.title}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {items.map((item) => (
+        <View key={keyOf(item)} role="row" style={styles.row}>
+          {columns.map((column) => {
+            const content = column.cell(item);
+            return (
+              <View key={column.title} role="cell" style={[styles.cell, sizeOf(column)]}>
+                {typeof content === 'string' ? <Text>{content}</Text> : content}
+              </View>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    minHeight: 52,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  head: { minHeight: 36, borderColor: colors.outline },
+  cell: { alignItems: 'flex-start' },
+  unseen: { opacity: 0 },
+}));

@@ -1,0 +1,81 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+
+const light = {
+  ground: '#F5F8FC',
+  surface: '#FFFFFF',
+  wash: '#E6EEFA',
+  grid: '#E1E9F5',
+  rule: '#C9D6E8',
+  outline: '#6F86A8',
+  ink: '#0C2347',
+  inkSoft: '#48608A',
+  accent: '#1247C4',
+  onAccent: '#FFFFFF',
+  open: '#9A4A00',
+  danger: '#B4232A',
+  good: '#0B6B4B',
+  scrim: '#0C234799',
+};
+export type Colors = typeof light;
+
+const dark: Colors = {
+  ground: '#0A1F3C',
+  surface: '#0F294D',
+  wash: '#173863',
+  grid: '#14315A',
+  rule: '#27497A',
+  outline: '#7396C6',
+  ink: '#EEF5FF',
+  inkSoft: '#A9C1E4',
+  accent: '#9CCBFF',
+  onAccent: '#06172F',
+  open: '#FFC266',
+  danger: '#FF9D96',
+  good: '#7FE0B5',
+  scrim: '#020A17CC',
+};
+
+export const palettes = { light, dark };
+export type Scheme = keyof typeof palettes;
+
+/** The colours that text and icons may take. */
+export type Tone = 'ink' | 'inkSoft' | 'accent' | 'onAccent' | 'open' | 'danger' | 'good';
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
+export type Space = keyof typeof space;
+
+export const fonts = {
+  regular: 'IBMPlexSans_400Regular',
+  medium: 'IBMPlexSans_500Medium',
+  semibold: 'IBMPlexSans_600SemiBold',
+  mono: 'IBMPlexMono_500Medium',
+} as const;
+
+export const RADIUS = 2;
+export const TARGET = 44;
+export const CONTROL_HEIGHT = 48;
+export const FORM_WIDTH = 560;
+const WIDE_FROM = 900;
+
+export function useScheme(): Scheme {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function useColors(): Colors {
+  return palettes[useScheme()];
+}
+
+/** True where the app has room for a sidebar and tables. */
+export function useWide(): boolean {
+  return useWindowDimensions().width >= WIDE_FROM;
+}
+
+/** Builds a style sheet once for each scheme, and returns the hook that picks the current one. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
+  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}
