@@ -1,6 +1,6 @@
 import type { ActivityAction, ActivityMethod } from '@smart-lock/api';
 import { sql } from 'drizzle-orm';
-import { bigint, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
 import { locks } from '../locks/schema';
 import { instant } from '../platform/columns';
@@ -14,6 +14,8 @@ export const activityEvents = pgTable(
       .notNull()
       .references(() => locks.id, { onDelete: 'cascade' }),
     feedNumber: bigint({ mode: 'number' }).notNull(),
+    /** The entry's number in the lock's own log, by which duplicates are found. */
+    logNumber: bigint({ mode: 'number' }),
     occurredAt: instant().notNull(),
     actorUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
     count: integer().notNull().default(1),
@@ -21,8 +23,9 @@ export const activityEvents = pgTable(
     action: text().$type<ActivityAction>().notNull(),
     cause: text(),
   },
-  ({ lockId, feedNumber, occurredAt, actorUserId, method }) => [
+  ({ lockId, feedNumber, logNumber, occurredAt, actorUserId, method }) => [
     primaryKey({ columns: [lockId, feedNumber] }),
+    uniqueIndex('activity_once').on(lockId, logNumber),
     index('activity_by_time').on(lockId, occurredAt, feedNumber),
     index('activity_by_method').on(lockId, method, occurredAt, feedNumber),
     index('activity_by_actor')

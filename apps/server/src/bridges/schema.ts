@@ -1,5 +1,5 @@
 import type { DriverStatus, FoundDevice } from '@smart-lock/api';
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
 import { bytes, instant } from '../platform/columns';
 
@@ -15,8 +15,10 @@ export const bridges = pgTable(
     tokenHash: bytes().notNull().unique('bridges_token_hash_unique'),
     createdAt: instant().notNull(),
     lastSeenAt: instant(),
-    /** How far its absence has been made known: to open apps (`offline`), and then by push (`announced`). */
-    presence: text().$type<'online' | 'offline' | 'announced'>().notNull().default('announced'),
+    /** What open apps were last told. A bridge that has been silent too long is offline whatever this says. */
+    online: boolean().notNull().default(false),
+    /** Cleared once its absence has been pushed, so that it is pushed once. */
+    offlineSince: instant(),
     drivers: jsonb().$type<DriverStatus[]>().notNull().default([]),
     devices: jsonb().$type<FoundDevice[]>().notNull().default([]),
   },

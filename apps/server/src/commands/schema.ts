@@ -1,6 +1,6 @@
 import type { Command } from '@smart-lock/api';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
 import { locks } from '../locks/schema';
 import { instant } from '../platform/columns';
@@ -23,6 +23,8 @@ export const commands = pgTable(
     source: text().$type<Command['source']>().notNull(),
     status: text().$type<Command['status']>().notNull(),
     failure: text().$type<Command['failure']>(),
+    /** Its place among the lock's unfinished commands: two can share a millisecond. */
+    turn: integer().notNull().default(0),
     createdAt: instant().notNull(),
     /** The motor never starts after this. */
     deadline: instant().notNull(),
@@ -33,7 +35,7 @@ export const commands = pgTable(
     index('commands_by_time').on(table.lockId, table.createdAt),
     index('commands_user').on(table.userId, table.lockId, table.createdAt),
     index('commands_open')
-      .on(table.deadline)
+      .on(table.lockId)
       .where(sql`finished_at is null`),
   ],
 );

@@ -42,9 +42,12 @@ export const locks = pgTable(
     deviceId: text(),
     /** Encrypted under the master key. Null for a third-party lock, and once a removed lock is released. */
     lockKey: bytes(),
+    claimNumber: bigint({ mode: 'number' }).notNull().default(0),
 
     state: text().$type<Lock['state']>().notNull().default('unknown'),
     stateAt: instant(),
+    /** A strike secures itself at this moment, and reports nothing when it does. */
+    pulseEndsAt: instant(),
     doorOpen: boolean(),
     batteryPct: smallint(),
     batteryAt: instant(),
@@ -58,13 +61,12 @@ export const locks = pgTable(
     acknowledgedLogNumber: bigint({ mode: 'number' }).notNull().default(0),
     /** Assigned under this row's lock, so that its order is commit order. */
     feedNumber: bigint({ mode: 'number' }).notNull().default(0),
-    /** After a restore, the lock may hold entries that it believes acknowledged. */
-    logWanted: boolean().notNull().default(false),
 
     policyVersion: integer().notNull().default(1),
     confirmedPolicyVersion: integer().notNull().default(0),
     /** Every ticket issued under an earlier policy version is void. */
     ticketFloor: integer().notNull().default(0),
+    ticketFloorUntil: instant(),
   },
   (table) => [
     index('locks_hardware').on(table.hardwareId),
@@ -78,6 +80,9 @@ export const locks = pgTable(
     index('locks_bridge')
       .on(table.bridgeId)
       .where(sql`bridge_id is not null`),
+    index('locks_unlocked')
+      .on(table.unlockedSince)
+      .where(sql`unlocked_since is not null`),
     index('locks_removed')
       .on(table.removedAt)
       .where(sql`removed_at is not null`),

@@ -15,8 +15,9 @@ export const activityAction = z.enum([
   'refused',
   /** The power failed while the motor ran, so the outcome is unknown. */
   'interrupted',
-  /** The lock's log overflowed before anyone collected it: `count` entries are missing here. */
+  /** The lock's log overflowed before anyone collected it: up to `count` entries are missing here. */
   'gap',
+  'clock_lost',
   'clock_corrected',
   'held_open',
   'forced_open',
@@ -31,7 +32,7 @@ export const activityEvent = z.object({
   /** What the lock did by itself is `manual`, told apart by `cause`. */
   method: activityMethod,
   action: activityAction,
-  /** `thumb_turn`, `auto_relock`, `opening_hours` or `lockdown` for a manual event; for a refusal, its reason. */
+  /** `thumb_turn`, `unpowered`, `auto_relock`, `opening_hours` or `lockdown` for a manual event; for a refusal, its reason. */
   cause: z.string().nullable(),
   /** How many refusals or missing entries this row stands for; otherwise 1. */
   count: z.int(),

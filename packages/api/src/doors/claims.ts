@@ -7,18 +7,17 @@ export const claimRoutes = {
   startClaim: route({
     method: 'POST',
     path: '/claims',
-    summary: "Begin a key agreement with a lock. The phone carries the server's offer to it.",
+    summary: 'Begin a key agreement. The phone carries the offer to the lock.',
     caller: 'user',
-    body: z.object({ hello: sealed, ...newLockFields }).check(wholeHome),
     response: z.object({ id, offer: z.string() }),
   }),
   finishClaim: route({
     method: 'POST',
     path: '/claims/:id/finish',
-    summary: "Hand over the lock's proof and first report. Repeating it returns the same lock.",
+    summary: "Hand over the lock's answer, and become its owner. Repeating it returns the same lock.",
     caller: 'user',
     params: idParams,
-    body: z.object({ proof: sealed }),
+    body: z.object({ answer: sealed, ...newLockFields }).check(wholeHome),
     response: lock,
   }),
 };

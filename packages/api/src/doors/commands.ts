@@ -1,14 +1,13 @@
+import { COMMAND_DEADLINE_MS } from '@smart-lock/protocol';
 import { z } from 'zod';
 import { id, idParams, page, route, timestamp } from '../route';
 import { LONG_POLL_SEC, waitSeconds } from './fields';
-
-export const COMMAND_TIMEOUT_MS = 10_000;
 
 export const commandAction = z.enum(['lock', 'unlock']);
 const source = z.enum(['app', 'widget', 'auto', 'notify']);
 const nonce = z
   .string()
-  .regex(/^[0-9a-f]{16}$/i, 'Expected 16 hex digits.')
+  .regex(/^[0-9a-fA-F]{16}$/, 'Expected 16 hex digits.')
   .toLowerCase();
 
 export const commandFailure = z.enum(['jammed', 'refused', 'unreachable', 'unavailable', 'interrupted']);
@@ -55,7 +54,7 @@ export const commandRoutes = {
       nonce: nonce.optional(),
       source: source.exclude(['auto']).default('app'),
       /** What remains of the ten seconds since the tap. */
-      timeLeftMs: z.number().positive().max(COMMAND_TIMEOUT_MS).default(COMMAND_TIMEOUT_MS),
+      timeLeftMs: z.number().positive().max(COMMAND_DEADLINE_MS).default(COMMAND_DEADLINE_MS),
       /** The same moment on the server's clock (see `serverTime`), so that a request held up on the way gains no time. */
       deadline: timestamp.optional(),
     }),

@@ -4,7 +4,6 @@ import { z } from 'zod';
 export const LOCK_NAME_MAX = 40;
 export const AUTO_RELOCK_MAX_SEC = 300;
 export const SENSE_RADIUS_M = { min: 50, max: 300, default: 100 } as const;
-export const LOW_BATTERY_PCT = 15;
 /** Below the 30 and 60 seconds at which common proxies cut an idle request. */
 export const LONG_POLL_SEC = 25;
 
@@ -33,8 +32,8 @@ export const hardwareId = z.string().regex(/^[\w-]{4,64}$/, 'That is not a hardw
 /** A protocol message in base64url. Whoever carries it can neither read nor alter it. */
 export const sealed = z
   .string()
-  .max(65_536)
-  .regex(/^[\w-]+$/, 'Expected base64url.');
+  .max(16_384)
+  .regex(/^[\w.-]+$/, 'Expected base64url.');
 
 export function waitSeconds(max: number, byDefault: number): z.ZodDefault<z.ZodCoercedNumber<number>> {
   return z.coerce.number<number>().min(0).max(max).default(byDefault);

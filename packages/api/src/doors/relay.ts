@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { id, idParams, route, timestamp } from '../route';
 import { driverStatus, foundDevice } from './bridges';
 import { commandAction, commandFailure } from './commands';
-import { hardwareId, LONG_POLL_SEC, waitSeconds } from './fields';
+import { hardwareId, LONG_POLL_SEC, sealed, waitSeconds } from './fields';
 import { lockState } from './locks';
-import { syncAnswer, syncRequest } from './sync';
+import { syncAnswer } from './sync';
 
 export const bridgeWork = z.object({
   /** Changes with `locks`. Send it back with the next poll. */
@@ -16,7 +16,7 @@ export const bridgeWork = z.object({
       /** Set for a third-party lock. */
       deviceId: z.string().nullable(),
       policyVersion: z.int(),
-      /** The server has something for the lock: a policy, a release, or a request for its log. */
+      /** The server has something for the lock: a newer policy. */
       syncWanted: z.boolean(),
     }),
   ),
@@ -75,10 +75,10 @@ export const relayRoutes = {
     method: 'POST',
     path: '/bridge/locks/:id/sync',
     summary:
-      "Hand over a lock's reports or challenge. With `commandId`, access is checked again and the update carries that command.",
+      "Hand over a lock's report. With `commandId`, access is checked again and the update carries that command.",
     caller: 'bridge',
     params: idParams,
-    body: syncRequest.extend({ commandId: id.optional() }),
+    body: z.object({ report: sealed, commandId: id.optional() }),
     response: syncAnswer,
   }),
   startBridgeCommand: route({

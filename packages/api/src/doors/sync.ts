@@ -3,22 +3,12 @@ import { route } from '../route';
 import { hardwareId, sealed } from './fields';
 
 export const REPORTS_PER_REQUEST = 100;
-const reports = z.array(sealed).max(REPORTS_PER_REQUEST);
-
-export const sealedPolicy = z.object({ version: z.int(), sealed: z.string() });
-export type SealedPolicy = z.infer<typeof sealedPolicy>;
-
-export const syncRequest = z.object({
-  reports: reports.default([]),
-  /** The lock's fresh challenge, which the update answers. */
-  challenge: sealed.optional(),
-});
 
 export const syncAnswer = z.object({
-  /** Null without a challenge. */
-  update: z.string().nullable(),
-  /** Null when the lock has confirmed the newest policy. */
-  policy: sealedPolicy.nullable(),
+  /** Answers the challenge inside the report. */
+  update: z.string(),
+  /** Null when the lock already holds the newest policy. */
+  policy: z.string().nullable(),
 });
 export type SyncAnswer = z.infer<typeof syncAnswer>;
 
@@ -26,10 +16,9 @@ export const syncRoutes = {
   syncLock: route({
     method: 'POST',
     path: '/sync',
-    summary:
-      "Hand over a lock's reports or challenge, and get what the server has for it. Any user may be the courier.",
+    summary: "Hand over a lock's report, and get what the server has for it. Any user may be the courier.",
     caller: 'user',
-    body: syncRequest.extend({ hardwareId }),
+    body: z.object({ hardwareId, report: sealed }),
     response: syncAnswer,
   }),
   uploadReports: route({
@@ -38,6 +27,6 @@ export const syncRoutes = {
     summary:
       'Hand over reports kept while offline. Their seal is the credential; any that fail it are skipped.',
     caller: 'anyone',
-    body: z.object({ hardwareId, reports }),
+    body: z.object({ hardwareId, reports: z.array(sealed).max(REPORTS_PER_REQUEST) }),
   }),
 };

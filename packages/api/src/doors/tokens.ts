@@ -1,7 +1,6 @@
 import { roleSchema } from '@smart-lock/access';
 import { z } from 'zod';
 import { idParams, route, timestamp } from '../route';
-import { sealedPolicy } from './sync';
 
 export const lockToken = z.object({
   /** The ticket, sealed for the lock. */
@@ -14,7 +13,8 @@ export const lockToken = z.object({
   role: roleSchema,
   proximityAllowed: z.boolean(),
   widgetAllowed: z.boolean(),
-  policy: sealedPolicy,
+  /** Sealed for the lock. Deliver it at the door, even when offline. */
+  policy: z.string(),
   serverTime: timestamp,
 });
 export type LockToken = z.infer<typeof lockToken>;
