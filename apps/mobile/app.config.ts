@@ -32,7 +32,7 @@ const config: ExpoConfig = {
   scheme: identifiers.scheme,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  // Only the web app lives under a path; on a phone the same routes start at the scheme.
+  // The web app is served under this path; on a phone the router strips it from mailed links.
   experiments: { baseUrl: '/app' },
   extra: { eas: { projectId: EAS_PROJECT_ID } },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -44,7 +44,6 @@ const config: ExpoConfig = {
     associatedDomains: APP_LINK_HOST ? [`applinks:${APP_LINK_HOST}`] : undefined,
     entitlements: { 'com.apple.security.application-groups': [appGroup] },
     infoPlist: {
-      AppGroup: appGroup,
       UIBackgroundModes: ['bluetooth-central'],
       NSLocalNetworkUsageDescription: 'Smart Lock connects to your own server when it is on this network.',
     },
@@ -59,10 +58,13 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark.png',
       backgroundColor: blue,
     },
+    // Named here so that the Bluetooth plugin does not limit them to Android 11 and older.
+    permissions: ['android.permission.ACCESS_COARSE_LOCATION', 'android.permission.ACCESS_FINE_LOCATION'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
     ],
     intentFilters: APP_LINK_HOST
       ? [
@@ -82,8 +84,8 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification.png', color: blue }],
-    // Sense reads signal strength as nearness, so the scan cannot be declared "never for location".
-    ['react-native-ble-manager', { bluetoothAlwaysPermission: bluetoothReason, neverForLocation: false }],
+    // Otherwise Android would hide scan results from a widget unless location were allowed "Always".
+    ['react-native-ble-manager', { bluetoothAlwaysPermission: bluetoothReason, neverForLocation: true }],
     [
       'expo-location',
       {
