@@ -1,0 +1,161 @@
+import type { CommandFailure } from '@smart-lock/api';
+import { createLockClient, type Courier, type SyncResult } from '@smart-lock/lock-client';
+import { HOUR_MS, SECOND_MS, sleep, type Cancel, type Radio } from '@smart-lock/protocol';
+import { createBackoff, type Backoff } from './backoff';
+import type { DriverFactory, RemoteCommand, ServedLock } from './driver';
+import { isRefusal } from './server-call';
+
+/** Keeps the battery reading, the state's age and the lock's clock fresh at a door that nobody uses. */
+const REFRESH_MS = HOUR_MS;
+const RETRY_MS = 0.25 * SECOND_MS;
+
+interface Watched {
+  lock: ServedLock;
+  /** The news counter as last advertised, and as of the last sync. */
+  advertised?: number;
+  synced?: number;
+  dueAt: number;
+  /** Set while reports from this lock wait in the outbox, and the lock has not been told that the server has them. */
+  carriedSeq?: number;
+  /** The sync or command in progress, or the pause after one that failed. */
+  busy?: AbortController;
+  backoff: Backoff;
+}
+
+/**
+ * Our own locks. The bridge is a courier for sealed messages that it can neither read nor alter, and connects
+ * only when the lock or the server has something new.
+ */
+export function bluetoothDriver(radio: Radio): DriverFactory {
+  return (context) => {
+    const { clock, randomBytes, log, call, outbox } = context;
+    const client = createLockClient({ radio, clock, randomBytes });
+    let watched = new Map<string, Watched>();
+    let stopWatching: Cancel | undefined;
+
+    function courierFor({ lock, carriedSeq }: Watched, offer: { commandId?: string } = {}): Courier {
+      const exchange: Courier['exchange'] = async (report) => {
+        const body = { report, commandId: offer.commandId };
+        try {
+          const answer = await call((api, signal) =>
+            api.syncBridgeLock({ params: { id: lock.id }, body, signal }),
+          );
+          offer.commandId = undefined;
+          return answer;
+        } catch (error) {
+          if (!isRefusal(error)) {
+            await outbox.keepReport(lock.hardwareId, report);
+            return undefined;
+          }
+          log.warn({ lockId: lock.id, reason: error.message }, 'The server refused an exchange with a lock');
+          offer.commandId = undefined;
+          // The command may not start, but the lock still needs its update.
+          return body.commandId ? exchange(report) : undefined;
+        }
+      };
+      return { exchange, carriedSeq };
+    }
+
+    function record(entry: Watched, { status, news, carriedSeq }: SyncResult): boolean {
+      if (status !== 'synced' && status !== 'carried') return false;
+      entry.synced = entry.advertised = news;
+      entry.carriedSeq = status === 'carried' ? carriedSeq : undefined;
+      entry.backoff.reset();
+      return true;
+    }
+
+    async function syncIfDue(entry: Watched): Promise<void> {
+      const isHeard = entry.advertised !== undefined;
+      if (entry.busy || !isHeard || (entry.advertised === entry.synced && clock.monotonic() < entry.dueAt))
+        return;
+      const busy = (entry.busy = new AbortController());
+      entry.dueAt = clock.monotonic() + REFRESH_MS;
+      const result = await client.sync(entry.lock.hardwareId, courierFor(entry), { signal: busy.signal });
+      const finished = record(entry, result);
+      if (!finished) {
+        // Nothing more is tried until the lock is heard again.
+        [entry.dueAt, entry.advertised] = [0, undefined];
+        await entry.backoff.wait(busy.signal);
+      } else if (result.status === 'carried') void outbox.flush();
+      if (entry.busy !== busy || busy.signal.aborted) return;
+      entry.busy = undefined;
+      await syncIfDue(entry);
+    }
+
+    async function deliver(entry: Watched, command: RemoteCommand, busy: AbortController): Promise<boolean> {
+      let reached = false;
+      while (!busy.signal.aborted && clock.monotonic() < command.deadline) {
+        // Offering it again is safe: the lock knows a command by its nonce, and runs it once.
+        const offer: { commandId?: string } = { commandId: command.id };
+        const cancel = clock.after(
+          command.deadline - clock.monotonic(),
+          () => offer.commandId && busy.abort(),
+        );
+        const result = await client.sync(entry.lock.hardwareId, courierFor(entry, offer), {
+          urgent: true,
+          signal: busy.signal,
+        });
+        cancel();
+        reached ||= !offer.commandId;
+        if (record(entry, result) && !offer.commandId) break;
+        await sleep(clock, RETRY_MS, busy.signal);
+      }
+      return reached;
+    }
+
+    function serve(locks: ServedLock[]): void {
+      const before = watched;
+      watched = new Map(
+        locks.map((lock) => {
+          const known = before.get(lock.hardwareId);
+          if (known?.lock.id !== lock.id)
+            return [lock.hardwareId, { lock, dueAt: 0, backoff: createBackoff(context) }];
+          before.delete(lock.hardwareId);
+          if (
+            lock.syncWanted &&
+            (!known.lock.syncWanted || lock.policyVersion !== known.lock.policyVersion)
+          ) {
+            known.dueAt = 0;
+          }
+          return [lock.hardwareId, Object.assign(known, { lock })];
+        }),
+      );
+      for (const gone of before.values()) gone.busy?.abort();
+      for (const entry of watched.values()) void syncIfDue(entry);
+
+      if (locks.length === 0) {
+        stopWatching?.();
+        stopWatching = undefined;
+        return;
+      }
+      stopWatching ??= client.watch(({ hardwareId, claimed, news }) => {
+        const entry = watched.get(hardwareId);
+        if (entry && claimed) void syncIfDue(Object.assign(entry, { advertised: news }));
+      });
+    }
+
+    return {
+      handles: (lock) => lock.deviceId === null,
+      serve,
+      async run({ hardwareId }, command): Promise<CommandFailure | undefined> {
+        const entry = watched.get(hardwareId);
+        if (!entry) return 'unavailable';
+        entry.busy?.abort();
+        const busy = (entry.busy = new AbortController());
+        const reached = await deliver(entry, command, busy);
+        entry.busy = undefined;
+        if (entry.carriedSeq !== undefined) void outbox.flush();
+        return reached ? undefined : 'unreachable';
+      },
+      reconnected() {
+        for (const entry of watched.values()) {
+          if (entry.carriedSeq !== undefined) void syncIfDue(Object.assign(entry, { dueAt: 0 }));
+        }
+      },
+      async stop() {
+        serve([]);
+        client.close();
+      },
+    };
+  };
+}
