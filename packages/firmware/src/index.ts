@@ -1,1 +1,2 @@
+export * from './firmware';
 export * from './ports';

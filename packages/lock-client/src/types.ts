@@ -4,12 +4,14 @@ import type {
   Credential,
   LockAction,
   LockAdvertisement,
-  LockReading,
   Radio,
   RandomBytes,
   Refusal,
   TapSource,
+  VerifiedReading,
 } from '@smart-lock/protocol';
+
+export type { VerifiedReading };
 
 export interface LockClientPorts {
   radio: Radio;
@@ -19,12 +21,6 @@ export interface LockClientPorts {
 
 export interface LockSighting extends LockAdvertisement {
   rssi: number | null;
-}
-
-/** A reading that the lock has vouched for with its MAC. */
-export interface VerifiedReading extends LockReading {
-  /** The lock's newest log number: of two readings, the one with the higher is the later. */
-  seq: number;
 }
 
 /** Every outcome says whether the command may have run. */
@@ -113,7 +109,7 @@ export interface LockClient {
     credential: Credential,
     options?: Pick<Tap, 'signal' | 'courier'>,
   ): Promise<Outcome>;
-  /** Syncs of one lock run in turn. It rejects only if the courier does. */
+  /** Syncs of one lock run in turn, except urgent ones. It rejects only if the courier does. */
   sync(hardwareId: string, courier: Courier, options?: SyncOptions): Promise<SyncResult>;
   /**
    * Passes the server's offer to the lock; the same offer again resumes the claim. Once the server has the

@@ -10,28 +10,68 @@ const FIRST = 0x80;
 const LAST = 0x40;
 const COUNTER = 0x3f;
 
+interface Outgoing {
+  bytes: Uint8Array;
+  resolve(): void;
+  reject(error: unknown): void;
+}
+
 /** Sends JSON messages over a link, each packet behind one byte: first, last, and a six-bit packet counter. */
 export class MessageSender {
   private counter = 0;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly urgent: Outgoing[] = [];
+  private readonly ordinary: Outgoing[] = [];
+  private sending = false;
 
   constructor(private readonly link: Link) {}
 
-  /** Messages go out in turn. `abandon` is asked before each packet, so that a long one can give way to a tap. */
-  send(message: object, abandon?: () => boolean): Promise<void> {
-    const bytes = utf8.decode(JSON.stringify(message));
-    const sent = this.queue.then(async () => {
+  send(message: object): Promise<void> {
+    return this.enqueue(this.ordinary, message);
+  }
+
+  /** Goes out after the current packet. An ordinary message that it cuts into starts again afterwards. */
+  sendUrgently(message: object): Promise<void> {
+    return this.enqueue(this.urgent, message);
+  }
+
+  private enqueue(queue: Outgoing[], message: object): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const bytes = utf8.decode(JSON.stringify(message));
       if (bytes.length > MAX_MESSAGE_BYTES)
         throw new RangeError(`A message of ${bytes.length} bytes is too long`);
-      const room = Math.min(this.link.mtu - ATT_HEADER_BYTES, MAX_PACKET_BYTES) - 1;
-      for (let from = 0; from < bytes.length && !abandon?.(); from += room) {
-        const header = (from === 0 ? FIRST : 0) | (from + room >= bytes.length ? LAST : 0) | this.counter;
-        this.counter = (this.counter + 1) & COUNTER;
-        await this.link.send(concatBytes(Uint8Array.of(header), bytes.subarray(from, from + room)));
-      }
+      queue.push({ bytes, resolve, reject });
+      if (!this.sending) void this.drain();
     });
-    this.queue = sent.catch(() => undefined);
-    return sent;
+  }
+
+  private async drain(): Promise<void> {
+    this.sending = true;
+    for (;;) {
+      const queue = this.urgent.length > 0 ? this.urgent : this.ordinary;
+      const [message] = queue;
+      if (!message) break;
+      try {
+        const sent = await this.sendPackets(
+          message.bytes,
+          () => queue === this.ordinary && this.urgent.length > 0,
+        );
+        if (sent) queue.shift()?.resolve();
+      } catch (error) {
+        queue.shift()?.reject(error);
+      }
+    }
+    this.sending = false;
+  }
+
+  private async sendPackets(bytes: Uint8Array, mustYield: () => boolean): Promise<boolean> {
+    const room = Math.min(this.link.mtu - ATT_HEADER_BYTES, MAX_PACKET_BYTES) - 1;
+    for (let from = 0; from < bytes.length; from += room) {
+      if (mustYield()) return false;
+      const header = (from === 0 ? FIRST : 0) | (from + room >= bytes.length ? LAST : 0) | this.counter;
+      this.counter = (this.counter + 1) & COUNTER;
+      await this.link.send(concatBytes(Uint8Array.of(header), bytes.subarray(from, from + room)));
+    }
+    return true;
   }
 }
 

@@ -1,8 +1,10 @@
 export * from './advertisement';
 export * from './bytes';
 export * from './claim';
+export * from './command';
 export * from './framing';
 export * from './log-entry';
+export * from './messages';
 export * from './policy';
 export * from './ports';
 export * from './radio';
@@ -10,5 +12,6 @@ export * from './report';
 export * from './revocations';
 export * from './seal';
 export * from './ticket';
+export * from './turns';
 export * from './update';
 export * from './vocabulary';

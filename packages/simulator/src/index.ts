@@ -1,4 +1,11 @@
+export type { Delivery } from './air-link';
+export type { DoorSnapshot } from './door-body';
+export * from './memory-storage';
 export * from './running-clock';
 export * from './seeded-random';
 export * from './skewed-clock';
+export * from './virtual-air';
 export * from './virtual-clock';
+export * from './virtual-door';
+export * from './virtual-peripheral';
+export { NEAR_RSSI, VirtualRadio } from './virtual-radio';
