@@ -27,7 +27,7 @@ phone.store.subscribe((state, previous) => {
 export function useAction<Input = void, Result = unknown>(
   act: (input: Input) => Promise<Result>,
   done?: string,
-): UseMutationResult<Result, Error, Input> {
+): UseMutationResult<Result, unknown, Input> {
   return useMutation({
     mutationFn: act,
     onError: toastError,

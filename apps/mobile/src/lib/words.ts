@@ -33,3 +33,8 @@ export function describeWhen(at: number, now: number, timezone: string): string 
   if (day === 'Today') return time;
   return /^\d/.test(day) ? `${time} on ${day}` : `${time} ${day.toLowerCase()}`;
 }
+
+/** A server's address as people say it. */
+export function hostOf(url: string): string {
+  return url.replace(/^https?:\/\//, '');
+}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError } from '@smart-lock/api';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import {
   useController,
   useForm,
@@ -18,6 +18,8 @@ import { messageOf } from './message-of';
 import { Switch, type ToggleProps } from './toggles';
 
 export type Form<Values extends FieldValues, Output = Values> = UseFormReturn<Values, unknown, Output> & {
+  /** The fields that show their own errors. */
+  textFields: Set<string>;
   submit: () => Promise<void>;
 };
 
@@ -34,21 +36,21 @@ export function useSchemaForm<Values extends FieldValues, Output>({
   onSubmit,
 }: FormOptions<Values, Output>): Form<Values, Output> {
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
-  const submit = form.handleSubmit(async (values) => {
+  const [textFields] = useState(() => new Set<string>());
+  const send = async (values: Output): Promise<void> => {
     try {
       await onSubmit(values);
     } catch (error) {
-      const field = error instanceof ApiError ? error.field?.split('.')[0] : undefined;
-      const isShown = field !== undefined && form.control._names.mount.has(field);
-      form.setError(isShown ? (field as Path<Values>) : 'root', { message: messageOf(error) });
+      const field =
+        error instanceof ApiError && error.field && textFields.has(error.field) ? error.field : 'root';
+      form.setError(field as Path<Values>, { message: messageOf(error) }, { shouldFocus: true });
     }
-  });
-  return {
-    ...form,
-    submit: async () => {
-      await submit();
-    },
   };
+  const { isSubmitting } = form.formState;
+  const submit = async (): Promise<void> => {
+    if (!isSubmitting) await form.handleSubmit(send)();
+  };
+  return { ...form, textFields, submit };
 }
 
 interface Bound<Values extends FieldValues, Output> {
@@ -68,6 +70,11 @@ export function TextField<Values extends FieldValues, Output>({
   }): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value, onChange, onBlur } = field;
+  const { textFields } = form;
+  useEffect(() => {
+    textFields.add(name);
+    return () => void textFields.delete(name);
+  }, [textFields, name]);
   return (
     <Input
       {...props}
@@ -78,6 +85,7 @@ export function TextField<Values extends FieldValues, Output>({
       onBlur={onBlur}
       enterKeyHint={next ? 'next' : 'done'}
       submitBehavior={next ? 'submit' : 'blurAndSubmit'}
+      blurOnSubmit={false}
       onSubmitEditing={() => (next ? form.setFocus(next) : form.submit())}
     />
   );
@@ -98,7 +106,8 @@ export function SubmitButton<Values extends FieldValues, Output>({
   ...props
 }: { form: Form<Values, Output> } & ButtonProps): ReactElement {
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const failure = errors.root?.message;
+  const isHidden = Object.keys(errors).some((field) => !form.textFields.has(field));
+  const failure = errors.root?.message ?? (isHidden ? 'Something above needs fixing first.' : undefined);
   return (
     <>
       {failure !== undefined && <Banner tone="danger" message={failure} />}

@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +27,7 @@ export interface ScreenProps {
   width?: keyof typeof WIDTHS;
   /** Off for a screen that brings its own list. */
   scroll?: boolean;
+  /** Offered as a pull and as a button. */
   onRefresh?: () => Promise<unknown>;
   children?: ReactNode;
 }
@@ -50,8 +52,9 @@ export function usePullToRefresh(refresh?: () => Promise<unknown>): {
   return { refreshing, onRefresh };
 }
 
-function Header({ title, caption, back, actions }: ScreenProps): ReactElement {
+function Header({ title, caption, back, actions, onRefresh }: ScreenProps): ReactElement {
   const styles = useStyles();
+  const refresh = usePullToRefresh(onRefresh);
   const heading = usePageTitle(title);
   return (
     <View style={styles.header}>
@@ -67,6 +70,14 @@ function Header({ title, caption, back, actions }: ScreenProps): ReactElement {
           </Text>
         )}
         <View style={styles.rule} />
+        {onRefresh && (
+          <IconButton
+            label="Refresh"
+            icon={RefreshCw}
+            tone={refresh.refreshing ? 'accent' : 'ink'}
+            onPress={refresh.onRefresh}
+          />
+        )}
         {actions}
       </Inline>
       <Text ref={heading} variant="title" level={1} numberOfLines={2}>

@@ -11,6 +11,12 @@ import { Touchable } from './touchable';
 const SEARCH_FROM = 12;
 const MOST_SHOWN = 60;
 
+interface SelectProps<Value> extends ChoiceProps<Value> {
+  placeholder?: string;
+  /** For a list too long to hold: the caller searches, and passes the results as the options. */
+  onSearch?: (text: string) => void;
+}
+
 /** One of many choices, picked in a sheet that gains a search box when the list is long. */
 export function Select<Value>({
   options,
@@ -18,19 +24,24 @@ export function Select<Value>({
   onChange,
   disabled,
   placeholder = 'Choose',
+  onSearch,
   ...field
-}: ChoiceProps<Value> & { placeholder?: string }): ReactElement {
+}: SelectProps<Value>): ReactElement {
   const styles = useFieldStyles();
   const [open, setOpen] = useState(false);
   const [search, setSearch] = useState('');
   const chosen = options.find((option) => option.value === value);
-  const needle = search.trim().toLowerCase();
+  const needle = onSearch ? '' : search.trim().toLowerCase();
   const found = options.filter(({ label, detail = '' }) =>
     `${label} ${detail}`.toLowerCase().includes(needle),
   );
+  const type = (text: string): void => {
+    setSearch(text);
+    onSearch?.(text);
+  };
   const close = (): void => {
     setOpen(false);
-    setSearch('');
+    type('');
   };
   return (
     <Field {...field}>
@@ -47,7 +58,7 @@ export function Select<Value>({
       </Touchable>
       {open && (
         <Sheet title={field.label} onClose={close}>
-          {options.length >= SEARCH_FROM && (
+          {(onSearch || options.length >= SEARCH_FROM) && (
             <Input
               label="Search"
               hideLabel
@@ -55,7 +66,7 @@ export function Select<Value>({
               kind="search"
               icon={Search}
               value={search}
-              onChangeText={setSearch}
+              onChangeText={type}
             />
           )}
           <RadioList

@@ -10,13 +10,14 @@ const UNSELECTABLE: object = { userSelect: 'none' };
 
 interface SwipeRowProps {
   label: string;
+  disabled?: boolean;
   onSwipe: () => unknown;
   /** The row, which must also offer the action as a button. */
   children: ReactNode;
 }
 
 /** A row that runs a destructive action when it is pulled far enough to the left. */
-export function SwipeRow({ label, onSwipe, children }: SwipeRowProps): ReactElement {
+export function SwipeRow({ label, disabled, onSwipe, children }: SwipeRowProps): ReactElement {
   const styles = useStyles();
   const [offset] = useState(() => new Animated.Value(0));
   const [isSwiping, setSwiping] = useState(false);
@@ -44,7 +45,7 @@ export function SwipeRow({ label, onSwipe, children }: SwipeRowProps): ReactElem
     });
   });
   return (
-    <View {...responder.panHandlers} style={[styles.frame, UNSELECTABLE]}>
+    <View {...(!disabled && responder.panHandlers)} style={[styles.frame, UNSELECTABLE]}>
       {isSwiping && (
         <View aria-hidden style={styles.behind}>
           <Text variant="label" tone="onAccent">

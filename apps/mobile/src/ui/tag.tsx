@@ -25,9 +25,18 @@ export function Tag({ label, tone = 'inkSoft', icon }: TagProps): ReactElement {
 }
 
 /** A small reading with its icon: a battery level, a connection, an age. */
-export function Fact({ label, tone = 'inkSoft', icon }: TagProps): ReactElement {
+export function Fact({
+  label,
+  spokenLabel,
+  tone = 'inkSoft',
+  icon,
+}: TagProps & { spokenLabel?: string }): ReactElement {
   return (
-    <Inline gap="xs" style={styles.fact}>
+    <Inline
+      gap="xs"
+      style={styles.fact}
+      {...(spokenLabel && { role: 'img', accessible: true, 'aria-label': spokenLabel })}
+    >
       {icon && <Icon shape={icon} tone={tone} size={16} />}
       <Text variant="mono" tone={tone}>
         {label}

@@ -1,0 +1,1 @@
+export { AddLockScreen as default } from '../../features/add-lock/add-lock-screen';

@@ -1,0 +1,1 @@
+export { BridgesScreen as default } from '../../features/bridge/bridges-screen';

@@ -1,0 +1,1 @@
+export { LocksScreen as default } from '../../features/locks/locks-screen';

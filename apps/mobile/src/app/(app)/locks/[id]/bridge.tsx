@@ -1,0 +1,1 @@
+export { BridgeScreen as default } from '../../../../features/bridge/bridge-screen';

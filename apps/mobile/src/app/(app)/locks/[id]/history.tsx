@@ -1,0 +1,1 @@
+export { AccessHistoryScreen as default } from '../../../../features/sharing/access-history-screen';

@@ -1,0 +1,1 @@
+export { LockDetailScreen as default } from '../../../../features/locks/lock-detail-screen';

@@ -1,0 +1,1 @@
+export { PairBridgeScreen as default } from '../../../../features/bridge/pair-bridge-screen';

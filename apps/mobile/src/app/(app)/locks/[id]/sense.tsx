@@ -1,0 +1,1 @@
+export { SenseScreen as default } from '../../../../features/sense/sense-screen';

@@ -1,0 +1,1 @@
+export { RemovedLockActivityScreen as default } from '../../../../features/activity/removed-locks-screens';

@@ -1,0 +1,1 @@
+export { RemovedLocksScreen as default } from '../../../../features/activity/removed-locks-screens';

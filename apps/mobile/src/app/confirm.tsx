@@ -1,0 +1,1 @@
+export { ConfirmAddressScreen as default } from '../features/auth/confirm-address-screen';

@@ -1,0 +1,1 @@
+export { InviteAcceptScreen as default } from '../../features/sharing/invite-accept-screen';

@@ -1,0 +1,1 @@
+export { SignInCallbackScreen as default } from '../features/auth/sign-in-callback-screen';

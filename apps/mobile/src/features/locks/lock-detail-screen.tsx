@@ -1,0 +1,169 @@
+import { describeSchedule } from '@smart-lock/access';
+import type { Lock } from '@smart-lock/api';
+import { describeAge, describeEvent, type LockView } from '@smart-lock/app-core';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useNow, usePhone } from '../../lib/use-phone';
+import { cityOf, ROLE_NAMES, TYPE_NAMES } from '../../lib/words';
+import { phone } from '../../platform/phone';
+import {
+  Banner,
+  Column,
+  DOOR_STATES,
+  DoorSymbol,
+  Drawing,
+  Inline,
+  OfflineTag,
+  Screen,
+  Section,
+  space,
+  Tag,
+  Text,
+  useWide,
+} from '../../ui';
+import { BluetoothBanner } from './bluetooth-banner';
+import { LockControl } from './lock-control';
+import { ageOfState, BatteryFact, PathFact } from './lock-facts';
+import { LockShortcuts } from './lock-shortcuts';
+import { LowBatteryBanner } from './low-battery-banner';
+import { askToUnlock } from './operate';
+import { withLock, type LockScreenProps } from './with-lock';
+
+function DoorState({ view }: { view: LockView }): ReactElement {
+  const now = useNow();
+  const { width, height } = useWindowDimensions();
+  const { word, tone } = DOOR_STATES[view.state];
+  return (
+    <Column gap="md" style={styles.door}>
+      <Drawing style={styles.paper}>
+        <DoorSymbol
+          state={view.state}
+          size={Math.min(360, width - 90, height * 0.42 - 60)}
+          busy={view.pending !== null}
+        />
+      </Drawing>
+      <Inline align="flex-end" justify="space-between" wrap>
+        <Column gap="none">
+          <Text variant="state" tone={tone} role="status" aria-live="polite" testID="lock-state">
+            {word}
+          </Text>
+          <Text variant="mono">{ageOfState(view, now)}</Text>
+        </Column>
+        <Column gap="xs" align="flex-end">
+          {view.lock.doorOpen && <Tag label="Door open" tone="open" />}
+          <BatteryFact view={view} now={now} />
+          <PathFact view={view} />
+        </Column>
+      </Inline>
+    </Column>
+  );
+}
+
+function LastEvent({ lock: { lastEvent } }: { lock: Lock }): ReactElement {
+  const now = useNow();
+  const userId = usePhone((state) => state.user?.id);
+  return (
+    <Section title="Last event">
+      {lastEvent ? (
+        <Inline justify="space-between" align="baseline">
+          <Text>{describeEvent(lastEvent, userId).title}</Text>
+          <Text variant="mono" style={styles.age}>
+            {describeAge(Date.parse(lastEvent.occurredAt), now)}
+          </Text>
+        </Inline>
+      ) : (
+        <Text tone="inkSoft">Nothing yet.</Text>
+      )}
+    </Section>
+  );
+}
+
+function OwnHours({ lock: { grants, timezone } }: { lock: Lock }): ReactElement | null {
+  if (grants.some(({ windows, startsAt, endsAt }) => windows.length === 0 && !startsAt && !endsAt))
+    return null;
+  const schedules = new Set(grants.map((grant) => describeSchedule(grant, timezone)));
+  return (
+    <Section title={`Your hours, ${cityOf(timezone)} time`} gap="xs">
+      {Array.from(schedules, (schedule) => (
+        <Text key={schedule}>{schedule}</Text>
+      ))}
+    </Section>
+  );
+}
+
+function Warnings({ view }: { view: LockView }): ReactElement {
+  const { lockdown, driver, bridge } = view.lock;
+  return (
+    <>
+      {lockdown && <Banner tone="danger" message="This building is in lockdown." />}
+      <LowBatteryBanner view={view} />
+      {driver === null ? (
+        <BluetoothBanner />
+      ) : (
+        !bridge?.online && <Banner tone="open" message="This lock works only while its bridge is online." />
+      )}
+    </>
+  );
+}
+
+function LockDetail({ view }: LockScreenProps): ReactElement {
+  const { lock } = view;
+  const { id, name } = lock;
+  const wide = useWide();
+  const online = usePhone((state) => state.online);
+  const asked = useLocalSearchParams<{ confirm?: string }>().confirm;
+  useFocusEffect(useCallback(() => phone.locks.open(id), [id]));
+  useEffect(() => {
+    if (asked !== 'unlock') return;
+    router.setParams({ confirm: undefined });
+    void askToUnlock({ id, name });
+  }, [asked, id, name]);
+
+  const control = <LockControl view={view} />;
+  const details = (
+    <>
+      <LastEvent lock={lock} />
+      <OwnHours lock={lock} />
+      <LockShortcuts lock={lock} />
+    </>
+  );
+  return (
+    <Screen
+      title={name}
+      caption={`${TYPE_NAMES[lock.type]} · ${ROLE_NAMES[lock.role]}`}
+      back="/"
+      width={wide ? 'full' : 'form'}
+      actions={!online && <OfflineTag />}
+      footer={!wide && control}
+    >
+      <Warnings view={view} />
+      {wide ? (
+        <Inline gap="huge" align="flex-start">
+          <Column gap="xl" style={styles.main}>
+            <DoorState view={view} />
+            {control}
+          </Column>
+          <Column gap="xxl" style={styles.aside}>
+            {details}
+          </Column>
+        </Inline>
+      ) : (
+        <>
+          <DoorState view={view} />
+          {details}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export const LockDetailScreen = withLock(LockDetail);
+
+const styles = StyleSheet.create({
+  door: { flexGrow: 1 },
+  paper: { flexGrow: 1, paddingVertical: space.xl },
+  age: { flexShrink: 0 },
+  main: { flex: 3 },
+  aside: { flex: 2 },
+});

@@ -1,0 +1,106 @@
+import type { LockView } from '@smart-lock/app-core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useNow } from '../../lib/use-phone';
+import { ROLE_NAMES, TYPE_NAMES } from '../../lib/words';
+import {
+  Column,
+  DOOR_STATES,
+  DoorSymbol,
+  Inline,
+  makeStyles,
+  space,
+  Table,
+  Text,
+  Touchable,
+  useWide,
+  type TableColumn,
+} from '../../ui';
+import { ageOfState, BatteryFact, PathFact } from './lock-facts';
+
+function StateLine({ view, now }: { view: LockView; now: number }): ReactElement {
+  const { word, tone } = DOOR_STATES[view.state];
+  return (
+    <Inline wrap align="baseline" style={{ rowGap: 0 }}>
+      <Text variant="strong" tone={tone}>
+        {word}
+      </Text>
+      <Text variant="mono">{ageOfState(view, now)}</Text>
+    </Inline>
+  );
+}
+
+function LockRow({ view, now }: { view: LockView; now: number }): ReactElement {
+  const styles = useStyles();
+  const { id, name, type, role } = view.lock;
+  return (
+    <Touchable href={`/locks/${id}`} style={styles.row}>
+      <DoorSymbol state={view.state} size={64} busy={view.pending !== null} />
+      <Column gap="xs" grow>
+        <View>
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
+          <StateLine view={view} now={now} />
+        </View>
+        <Inline wrap gap="md" style={{ rowGap: 0 }}>
+          <BatteryFact view={view} now={now} />
+          <PathFact view={view} />
+        </Inline>
+        <Text variant="small">
+          {TYPE_NAMES[type]} · {ROLE_NAMES[role]}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+export function LockList({ views }: { views: LockView[] }): ReactElement {
+  const styles = useStyles();
+  const now = useNow();
+  if (!useWide()) {
+    return (
+      <View>
+        {views.map((view) => (
+          <LockRow key={view.lock.id} view={view} now={now} />
+        ))}
+      </View>
+    );
+  }
+  const columns: TableColumn<LockView>[] = [
+    {
+      title: 'Lock',
+      flex: 2.2,
+      cell: ({ lock, state, pending }) => (
+        <Touchable href={`/locks/${lock.id}`} style={styles.name}>
+          <DoorSymbol state={state} busy={pending !== null} />
+          <Text variant="strong">{lock.name}</Text>
+        </Touchable>
+      ),
+    },
+    { title: 'State', flex: 1.8, cell: (view) => <StateLine view={view} now={now} /> },
+    { title: 'Battery', cell: (view) => <BatteryFact view={view} now={now} /> },
+    { title: 'Connection', flex: 1.4, cell: (view) => <PathFact view={view} /> },
+    { title: 'Type', cell: ({ lock }) => TYPE_NAMES[lock.type] },
+    { title: 'Role', flex: 0.8, cell: ({ lock }) => ROLE_NAMES[lock.role] },
+  ];
+  return <Table label="Locks" columns={columns} items={views} keyOf={({ lock }) => lock.id} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xl,
+    paddingVertical: space.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: space.lg,
+    paddingVertical: space.md,
+  },
+}));

@@ -1,0 +1,23 @@
+import type { Lock } from '@smart-lock/api';
+import type { LockAction } from '@smart-lock/app-core';
+import { feel } from '../../lib/haptics';
+import { phone } from '../../platform/phone';
+import { confirm } from '../../ui';
+
+type Named = Pick<Lock, 'id' | 'name'>;
+
+export async function operate(lock: Named, action: LockAction, confirmed = false): Promise<void> {
+  feel('tap');
+  const outcome = await phone.locks.operate(lock.id, action, { confirmed });
+  if (outcome.kind === 'needs_confirmation') await askToUnlock(lock);
+  else feel(outcome.kind === 'done' ? 'success' : 'failure');
+}
+
+export async function askToUnlock(lock: Named): Promise<void> {
+  const agreed = await confirm({
+    title: `Unlock ${lock.name} from afar?`,
+    message: 'You are not at this door. Anyone who is there will be able to open it.',
+    action: 'Unlock from afar',
+  });
+  if (agreed) await operate(lock, 'unlock', true);
+}

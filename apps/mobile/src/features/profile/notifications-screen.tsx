@@ -1,0 +1,94 @@
+import type { NotificationPreferences } from '@smart-lock/api';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+import { queryClient } from '../../lib/queries';
+import { usePhone } from '../../lib/use-phone';
+import { phone } from '../../platform/phone';
+import { Banner, Loaded, Screen, Section, Segmented, Switch, toastError } from '../../ui';
+
+const queryKey = ['notification-preferences'];
+
+const WHOSE = [
+  { value: 'all', label: 'Everyone' },
+  { value: 'others', label: 'Only others' },
+  { value: 'none', label: 'No one' },
+] as const;
+
+const ALERTS = [
+  { name: 'lowBattery', label: 'Low battery', detail: 'Once a day, at 15% or less.' },
+  { name: 'jammed', label: 'Jammed bolt' },
+  { name: 'leftUnlocked', label: 'Left unlocked' },
+  { name: 'bridgeOffline', label: 'Bridge offline' },
+  { name: 'doorAlerts', label: 'Door held or forced open', detail: 'For doors with a sensor.' },
+  { name: 'invites', label: 'Invites' },
+] as const;
+
+function PermissionBanner(): ReactElement | null {
+  const permission = usePhone((state) => state.notificationPermission);
+  if (permission === 'granted') return null;
+  const action =
+    permission === 'denied'
+      ? { label: 'Open settings', onPress: () => phone.permissions.openSettings() }
+      : { label: 'Allow notifications', onPress: () => phone.permissions.requestNotifications() };
+  return (
+    <Banner tone="open" icon={BellOff} message="Notifications are off on this device." action={action} />
+  );
+}
+
+export function NotificationsScreen(): ReactElement {
+  const preferences = useQuery({
+    queryKey,
+    queryFn: ({ signal }) => phone.api.getNotificationPreferences({ signal }),
+  });
+  // A switch moves at once, and moves back if the server did not take the change.
+  const { mutate: change } = useMutation({
+    mutationFn: (body: Partial<NotificationPreferences>) => phone.api.updateNotificationPreferences({ body }),
+    scope: { id: 'notification-preferences' },
+    onMutate: (changes) => {
+      const before = preferences.data;
+      queryClient.setQueryData(queryKey, { ...before, ...changes });
+      return before;
+    },
+    onError: (error, _, before) => {
+      queryClient.setQueryData(queryKey, before);
+      toastError(error);
+    },
+  });
+  return (
+    <Screen title="Notifications" caption="Profile" back="/profile">
+      <PermissionBanner />
+      <Loaded query={preferences}>
+        {(chosen) => (
+          <>
+            <Section title="Tell me when a door is used by">
+              <Segmented
+                label="At deadbolts"
+                options={WHOSE}
+                value={chosen.boltEvents}
+                onChange={(boltEvents) => change({ boltEvents })}
+              />
+              <Segmented
+                label="At access units"
+                hint="A shared door can open hundreds of times a day."
+                options={WHOSE}
+                value={chosen.accessEvents}
+                onChange={(accessEvents) => change({ accessEvents })}
+              />
+            </Section>
+            <Section title="Alerts" gap="none">
+              {ALERTS.map(({ name, ...words }) => (
+                <Switch
+                  key={name}
+                  {...words}
+                  value={chosen[name]}
+                  onChange={(isOn) => change({ [name]: isOn })}
+                />
+              ))}
+            </Section>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

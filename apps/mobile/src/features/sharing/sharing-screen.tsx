@@ -1,0 +1,94 @@
+import type { Lock, Membership } from '@smart-lock/api';
+import Building from 'lucide-react-native/icons/building';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Search from 'lucide-react-native/icons/search';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactElement } from 'react';
+import { usePhone } from '../../lib/use-phone';
+import { phone } from '../../platform/phone';
+import { Banner, Button, IconButton, Input, Loaded, Screen, Section, Text } from '../../ui';
+import { withLock, type LockScreenProps } from '../locks/with-lock';
+import { NeedsInternet } from '../shell/needs-internet';
+import { MemberList } from './member-list';
+import { isCurrent, nameOf, useMembers } from './use-members';
+
+const SEARCH_FROM = 12;
+const MOST_SHOWN = 100;
+
+function Members({ lock, everyone }: { lock: Lock; everyone: Membership[] }): ReactElement {
+  const [search, setSearch] = useState('');
+  const needle = search.trim().toLowerCase();
+  const found = everyone.filter((member) =>
+    `${nameOf(member)} ${member.inviteEmail}`.toLowerCase().includes(needle),
+  );
+  const groups = [
+    { title: 'People', members: found.filter(isCurrent) },
+    { title: 'Ended', members: found.filter((member) => !isCurrent(member)).reverse() },
+  ].filter(({ members }) => members.length > 0);
+  return (
+    <>
+      {everyone.length >= SEARCH_FROM && (
+        <Input
+          label="Search people"
+          hideLabel
+          placeholder="Search people"
+          kind="search"
+          icon={Search}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      {groups.map(({ title, members }) => (
+        <Section key={title} title={title} gap="none">
+          <MemberList label={title} lock={lock} members={members.slice(0, MOST_SHOWN)} everyone={everyone} />
+          {members.length > MOST_SHOWN && (
+            <Text variant="small">Search to find the other {members.length - MOST_SHOWN}.</Text>
+          )}
+        </Section>
+      ))}
+      {found.length === 0 && needle !== '' && <Text tone="inkSoft">No one matches. Try fewer letters.</Text>}
+      {everyone.length <= 1 && (
+        <Text tone="inkSoft">
+          Invite family, a cleaner or a guest, for just the days and hours that you choose.
+        </Text>
+      )}
+    </>
+  );
+}
+
+function Sharing({ view: { lock } }: LockScreenProps): ReactElement {
+  const online = usePhone((state) => state.online);
+  const members = useMembers(lock);
+  return (
+    <Screen
+      title="Sharing"
+      caption={lock.name}
+      back={`/locks/${lock.id}`}
+      width="full"
+      onRefresh={() => Promise.all([phone.locks.refresh(), members.refetch()])}
+      actions={<IconButton label="Access history" icon={ScrollText} href={`/locks/${lock.id}/history`} />}
+      footer={
+        <Button
+          kind="primary"
+          icon={UserPlus}
+          label="Invite"
+          disabled={!online}
+          href={`/locks/${lock.id}/invite`}
+        />
+      }
+    >
+      {members.data && <NeedsInternet what="invite or revoke someone" />}
+      {lock.siteId !== null && (
+        <Banner
+          icon={Building}
+          message="This door belongs to a building."
+          detail="People who get in through its groups are not listed here."
+          action={{ label: 'Open the building', href: `/sites/${lock.siteId}` }}
+        />
+      )}
+      <Loaded query={members}>{(everyone) => <Members lock={lock} everyone={everyone} />}</Loaded>
+    </Screen>
+  );
+}
+
+export const SharingScreen = withLock(Sharing, 'manageGuests');

@@ -1,0 +1,5 @@
+export const RETURN_TO = 'web';
+
+export async function visitProvider(url: string): Promise<void> {
+  location.assign(url);
+}
