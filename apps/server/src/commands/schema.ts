@@ -28,6 +28,7 @@ export const commands = pgTable(
     createdAt: instant().notNull(),
     /** The motor never starts after this. */
     deadline: instant().notNull(),
+    sentAt: instant(),
     finishedAt: instant(),
   },
   (table) => [

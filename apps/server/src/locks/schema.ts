@@ -24,7 +24,7 @@ export const locks = pgTable(
     hardwareId: text().notNull(),
     name: text().notNull(),
     type: text().$type<Lock['type']>().notNull(),
-    /** Null only for a removed lock whose former owner has deleted their account. */
+    /** Null only for a removed lock whose history is nobody's any more. */
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     siteId: uuid(),
     timezone: text().notNull(),
@@ -35,12 +35,14 @@ export const locks = pgTable(
     offlineAccessDays: smallint().notNull().default(1),
     createdAt: instant().notNull(),
     removedAt: instant(),
+    /** The lock itself has let go of this claim. */
+    released: boolean().notNull().default(false),
 
     bridgeId: uuid().references(() => bridges.id, { onDelete: 'set null' }),
     /** Set for a third-party lock, with the id that its bridge knows it by. */
     driver: text(),
     deviceId: text(),
-    /** Encrypted under the master key. Null for a third-party lock, and once a removed lock is released. */
+    /** Encrypted under the master key. Null for a third-party lock. */
     lockKey: bytes(),
     claimNumber: bigint({ mode: 'number' }).notNull().default(0),
 

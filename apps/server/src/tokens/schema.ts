@@ -39,13 +39,15 @@ export const lockKeys = pgTable(
     revokedUntil: instant(),
     /** The last moment at which one of those could unlock a door that has not heard of the revocation. */
     revokedAccessEndsAt: instant(),
+    /** It has been revoked over a change to access, and not only because its device signed out. */
+    narrowed: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.lockId, table.keyId] }),
     uniqueIndex('lock_keys_device').on(table.sessionId, table.lockId),
     index('lock_keys_user').on(table.userId, table.lockId),
     index('lock_keys_revoked')
-      .on(table.lockId, table.revokedUntil)
-      .where(sql`revoked_until is not null`),
+      .on(table.lockId, table.revokedBelow)
+      .where(sql`revoked_below is not null`),
   ],
 );

@@ -1,0 +1,93 @@
+import { doorRoutes, type SyncAnswer } from '@smart-lock/api';
+import { MINUTE_MS, type Report } from '@smart-lock/protocol';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { finishCommands } from '../commands/outcomes';
+import { commands } from '../commands/schema';
+import { requireRelayedCommand, startCommand } from '../commands/start';
+import { lockRowColumns } from '../locks/rows';
+import type { LockRow } from '../locks/schema';
+import {
+  notFound,
+  statement,
+  type RateLimit,
+  type RouteRequest,
+  type Router,
+  type Services,
+} from '../platform';
+import { answer, badReport, openReports, store } from '../sync/exchange';
+import { saveDevices } from './devices';
+import { registerBridge } from './linking';
+import { recordObservations } from './observations';
+import { poll } from './poll';
+
+const CODE_GUESSES: RateLimit = { name: 'bridge-code', max: 20, windowMs: MINUTE_MS };
+
+const selectServedLock = statement<{ lockId: string; bridgeId: string }, LockRow>(
+  'served_lock',
+  sql`select ${lockRowColumns} from locks where id = ${sql.placeholder('lockId')} and bridge_id = ${sql.placeholder('bridgeId')}`,
+);
+
+function bringsNews(lock: LockRow, report: Report): boolean {
+  return (
+    report.entries.length > 0 ||
+    report.state !== lock.state ||
+    report.policyVersion !== lock.confirmedPolicyVersion
+  );
+}
+
+async function sync(
+  services: Services,
+  { params, body, caller: { bridgeId } }: RouteRequest<typeof doorRoutes.syncBridgeLock>,
+): Promise<SyncAnswer> {
+  const [served] = await selectServedLock(services.db, { lockId: params.id, bridgeId });
+  if (!served) throw notFound('lock');
+  const delivery = openReports(services, served, [body.report]);
+  const report = delivery?.reports[0];
+  if (!delivery || !report) throw badReport();
+  if (!body.commandId) return answer(services, await store(services, delivery), delivery.lockKey, report);
+
+  // Someone is waiting, and the report after the command will say all that a quiet one before it does.
+  const lock = bringsNews(served, report) ? await store(services, delivery) : served;
+  const command = await requireRelayedCommand(services, bridgeId, body.commandId);
+  if (command.lockId !== lock.id) throw notFound('command');
+  return answer(services, lock, delivery.lockKey, report, await startCommand(services, command));
+}
+
+/** The routes that a bridge calls. */
+export function relayRoutes(router: Router, services: Services): void {
+  router.handle(doorRoutes.registerBridge, async ({ body, network }) => {
+    await services.limits.consume(CODE_GUESSES, network);
+    return { bridgeId: await services.transaction((tx) => registerBridge(services, tx, body)) };
+  });
+
+  router.handle(doorRoutes.pollBridge, (request) => poll(services, request));
+
+  router.handle(doorRoutes.syncBridgeLock, (request) => sync(services, request));
+
+  router.handle(doorRoutes.startBridgeCommand, async ({ params, caller }) => {
+    const command = await requireRelayedCommand(services, caller.bridgeId, params.id);
+    if (!command.thirdParty) throw notFound('command');
+    const { deadline } = await startCommand(services, command);
+    return { timeLeftMs: deadline.getTime() - services.clock.now() };
+  });
+
+  router.handle(doorRoutes.failBridgeCommand, async ({ params, body, caller }) => {
+    const { id, thirdParty } = await requireRelayedCommand(services, caller.bridgeId, params.id);
+    const open = and(
+      eq(commands.id, id),
+      inArray(commands.status, thirdParty ? ['queued', 'sent'] : ['queued']),
+      sql`deadline > ${services.now()}`,
+    );
+    await services.transaction((tx) =>
+      finishCommands(services, tx, open, { status: 'failed', failure: body.reason }),
+    );
+  });
+
+  router.handle(doorRoutes.reportBridgeDevices, ({ body, caller }) =>
+    saveDevices(services, caller.bridgeId, body),
+  );
+
+  router.handle(doorRoutes.reportObservations, ({ params, body, caller }) =>
+    services.transaction((tx) => recordObservations(services, tx, caller.bridgeId, params.id, body.items)),
+  );
+}

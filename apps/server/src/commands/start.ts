@@ -1,0 +1,75 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { findAccess } from '../access/require-access';
+import { forbidden, HttpError, notFound, statement, type Services } from '../platform';
+import type { CarriedCommand } from '../sync/exchange';
+import { finishCommands } from './outcomes';
+import { auditRefusal, remoteRefusal } from './permission';
+import { asOf, commandColumns, type CommandRow } from './reads';
+import { commands } from './schema';
+
+const value = sql.placeholder;
+
+export interface RelayedCommand extends CommandRow {
+  thirdParty: boolean;
+  signedIn: boolean;
+  /** Any key of the same person, by which the lock's log can name them. */
+  keyId: string | null;
+}
+
+const selectRelayed = statement<{ id: string; bridgeId: string }, RelayedCommand>(
+  'relayed_command',
+  sql`
+    select ${commandColumns}, l.driver is not null as "thirdParty",
+      (c.session_id is null or exists (select from sessions where id = c.session_id)) as "signedIn",
+      (select key_id from lock_keys k where k.user_id = c.user_id and k.lock_id = c.lock_id limit 1) as "keyId"
+    from commands c join locks l on l.id = c.lock_id
+    where c.id = ${value('id')} and l.bridge_id = ${value('bridgeId')}`,
+);
+
+export async function requireRelayedCommand(
+  services: Services,
+  bridgeId: string,
+  id: string,
+): Promise<RelayedCommand> {
+  const [command] = await selectRelayed(services.db, { id, bridgeId });
+  if (!command) throw notFound('command');
+  return command;
+}
+
+/** Our own locks run a nonce once however often it arrives. A third-party lock would not, so it gets one try. */
+const markSent = statement<{ id: string; now: Date; again: boolean }, object>(
+  'mark_command_sent',
+  sql`update commands set status = 'sent', sent_at = ${value('now')}
+    where id = ${value('id')} and deadline > ${value('now')} and (status = 'queued' or (status = 'sent' and ${value('again')}))
+    returning id`,
+);
+
+function commandOver(): HttpError {
+  return new HttpError(409, 'command_over', 'That command has already started, ended or run out of time.');
+}
+
+/** Checks access once more, at the last moment that the server can, and marks the command sent. */
+export async function startCommand(services: Services, command: RelayedCommand): Promise<CarriedCommand> {
+  if (asOf(services.now(), command).finishedAt) throw commandOver();
+  const access = command.signedIn
+    ? await findAccess(services, services.db, command.userId, command.lockId)
+    : undefined;
+  const refusal = access && remoteRefusal(access, command, services.clock.now());
+  if (!access || refusal) {
+    throw await services.transaction(async (tx) => {
+      const unsent = and(eq(commands.id, command.id), eq(commands.status, 'queued'));
+      await finishCommands(services, tx, unsent, { status: 'failed', failure: 'refused' });
+      return access && refusal
+        ? auditRefusal(services, tx, access, refusal)
+        : forbidden('Its sender no longer has access.');
+    });
+  }
+  const sent = await markSent(services.db, {
+    id: command.id,
+    now: services.now(),
+    again: !command.thirdParty,
+  });
+  if (sent.length === 0) throw commandOver();
+  const { nonce, action, keyId, deadline } = command;
+  return { nonce, action, keyId, deadline, role: access.role };
+}
