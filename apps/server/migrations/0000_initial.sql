@@ -183,6 +183,26 @@ CREATE TABLE "server_state" (
 	"value" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "low_battery_pushes" (
+	"lock_id" uuid PRIMARY KEY NOT NULL,
+	"queued_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"choices" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	"token" text NOT NULL,
+	"token_hash" "bytea" NOT NULL,
+	"keys" jsonb,
+	CONSTRAINT "push_tokens_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "sense_configs" (
 	"user_id" uuid NOT NULL,
 	"lock_id" uuid NOT NULL,
@@ -315,6 +335,10 @@ ALTER TABLE "commands" ADD CONSTRAINT "commands_lock_id_locks_id_fk" FOREIGN KEY
 ALTER TABLE "commands" ADD CONSTRAINT "commands_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locks" ADD CONSTRAINT "locks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locks" ADD CONSTRAINT "locks_bridge_id_bridges_id_fk" FOREIGN KEY ("bridge_id") REFERENCES "public"."bridges"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "low_battery_pushes" ADD CONSTRAINT "low_battery_pushes_lock_id_locks_id_fk" FOREIGN KEY ("lock_id") REFERENCES "public"."locks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sense_configs" ADD CONSTRAINT "sense_configs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sense_configs" ADD CONSTRAINT "sense_configs_lock_id_locks_id_fk" FOREIGN KEY ("lock_id") REFERENCES "public"."locks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_lock_id_locks_id_fk" FOREIGN KEY ("lock_id") REFERENCES "public"."locks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -356,6 +380,7 @@ CREATE INDEX "locks_site" ON "locks" USING btree ("site_id") WHERE site_id is no
 CREATE INDEX "locks_bridge" ON "locks" USING btree ("bridge_id") WHERE bridge_id is not null;--> statement-breakpoint
 CREATE INDEX "locks_unlocked" ON "locks" USING btree ("unlocked_since") WHERE unlocked_since is not null;--> statement-breakpoint
 CREATE INDEX "locks_removed" ON "locks" USING btree ("removed_at") WHERE removed_at is not null;--> statement-breakpoint
+CREATE INDEX "push_tokens_user" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sense_configs_lock" ON "sense_configs" USING btree ("lock_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_open" ON "memberships" USING btree ("lock_id","invite_email") WHERE status in ('pending', 'active');--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_owner" ON "memberships" USING btree ("lock_id") WHERE role = 'owner';--> statement-breakpoint
