@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { glob } from 'tinyglobby';
 import { root, run } from './run.js';
 
@@ -14,6 +15,13 @@ async function writePrecacheList(folder) {
   for (const file of files) hash.update(await readFile(join(folder, file)));
   const list = JSON.stringify({ version: hash.digest('hex').slice(0, 16), files });
   await writeFile(join(folder, 'precache.js'), `self.precache = ${list};\n`);
+}
+
+/** The server sends these in place of the scripts, which are a fifth of the size this way. */
+async function compressScripts(folder) {
+  for (const file of await glob('_expo/**/*.js', { cwd: folder, absolute: true })) {
+    await writeFile(`${file}.gz`, gzipSync(await readFile(file), { level: 9 }));
+  }
 }
 
 export default {
@@ -31,5 +39,6 @@ export default {
     const args = [expo, 'export', '--platform', 'web', '--output-dir', folder];
     await run('Building the web app', process.execPath, args, { cwd: project, env });
     await writePrecacheList(folder);
+    await compressScripts(folder);
   },
 };

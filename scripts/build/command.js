@@ -27,7 +27,7 @@ const keepModuleAddresses = {
 
 async function licencesOf(inputs) {
   const folders = new Set(inputs.flatMap((file) => /^.*node_modules\/(?:@[^/]+\/)?[^/]+/.exec(file) ?? []));
-  const notices = [...folders].sort().map(async (folder) => {
+  const notices = [...folders].map(async (folder) => {
     const cwd = join(root, folder);
     const { name, version, license } = JSON.parse(await readFile(join(cwd, 'package.json'), 'utf8'));
     const files = await glob('{licen[cs]e,notice}*', { cwd, absolute: true, caseSensitiveMatch: false });

@@ -1,0 +1,33 @@
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { pino, type Logger } from 'pino';
+import { environmentWith, realPorts, type Flags } from '../environment';
+import { stopRequested } from '../terminal';
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+
+type DeviceOptions = typeof realPorts & { env: Record<string, string>; dataDir: string; log: Logger };
+
+interface Device {
+  /** Rejects on a fault that it cannot carry on after. */
+  done: Promise<void>;
+  stop(): Promise<void> | void;
+}
+
+/** Runs a bridge or a lock until it is told to stop, or cannot go on. */
+export async function runDevice(
+  flags: Flags,
+  start: (options: DeviceOptions) => Promise<Device>,
+): Promise<void> {
+  const env = environmentWith(flags);
+  const level = env.LOG_LEVEL?.toLowerCase() ?? 'info';
+  if (!LOG_LEVELS.includes(level)) throw new Error(`LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}.`);
+  const dataDir = resolve(env.SMART_LOCK_DATA ?? join(homedir(), '.smart-lock'));
+  const stop = stopRequested();
+  const device = await start({ ...realPorts, env, dataDir, log: pino({ level }) });
+  try {
+    await Promise.race([stop, device.done]);
+  } finally {
+    await device.stop();
+  }
+}

@@ -1,0 +1,2 @@
+export type { PhoneChange } from './changes';
+export { startDemo, type Demo } from './demo';
