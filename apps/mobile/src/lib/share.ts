@@ -1,3 +1,4 @@
+import { PhoneError } from '@smart-lock/app-core';
 import { setStringAsync } from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
 import { toast, toastError } from '../ui';
@@ -12,5 +13,5 @@ export async function shareText(message: string): Promise<void> {
 
 export async function copyText(text: string): Promise<void> {
   if (await setStringAsync(text)) toast('Copied');
-  else toastError(new Error("Couldn't copy. Select the text and copy it by hand."));
+  else toastError(new PhoneError('clipboard', "Couldn't copy. Select the text and copy it by hand."));
 }

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError } from '@smart-lock/api';
+import { messageOf } from '@smart-lock/app-core';
 import { useEffect, useState, type ReactElement } from 'react';
 import {
   useController,
@@ -14,7 +15,6 @@ import type { z } from 'zod';
 import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
 import { Input, type InputProps } from './field';
-import { messageOf } from './message-of';
 import { Switch, type ToggleProps } from './toggles';
 
 export type Form<Values extends FieldValues, Output = Values> = UseFormReturn<Values, unknown, Output> & {

@@ -1,3 +1,4 @@
+export { messageOf } from '@smart-lock/app-core';
 export * from './banner';
 export * from './button';
 export * from './choice';
@@ -8,7 +9,6 @@ export * from './field';
 export * from './form';
 export * from './icon';
 export * from './layout';
-export * from './message-of';
 export * from './nav-item';
 export * from './page';
 export * from './pickers';

@@ -1,4 +1,5 @@
 import { UnreachableError } from '@smart-lock/api';
+import { messageOf } from '@smart-lock/app-core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -9,7 +10,6 @@ import { DoorSymbol } from './door-symbol';
 import { Drawing } from './drawing';
 import { Icon, type IconShape } from './icon';
 import { Column, Inline } from './layout';
-import { messageOf } from './message-of';
 import { Tag } from './tag';
 import { Text } from './text';
 import { space, useColors } from './theme';

@@ -1,3 +1,4 @@
+import { messageOf } from '@smart-lock/app-core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactElement } from 'react';
@@ -5,7 +6,6 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Icon } from './icon';
-import { messageOf } from './message-of';
 import { Text } from './text';
 import { FORM_WIDTH, makeStyles, RADIUS, space } from './theme';
 

@@ -27,7 +27,8 @@ const ADVICE = {
   bridge: 'Plug the bridge in near the lock, press its button, and stay close to it.',
 };
 
-function nearnessOf(rssi: number): string {
+function nearnessOf(rssi: number | null): string | undefined {
+  if (rssi === null) return undefined;
   return rssi > -60 ? 'Very near' : rssi > -78 ? 'Near' : 'Far';
 }
 

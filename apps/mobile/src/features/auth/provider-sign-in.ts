@@ -1,4 +1,5 @@
 import type { ProviderId, RouteInput, Routes } from '@smart-lock/api';
+import { PhoneError } from '@smart-lock/app-core';
 import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
 import { z } from 'zod';
 import { RETURN_TO, visitProvider } from '../../lib/provider-browser';
@@ -11,6 +12,8 @@ const attemptSchema = z.object({ ticket: z.string(), next: z.string() });
 
 export const thisDevice = { name: ports.device.name, platform: ports.device.platform };
 
+const failure = (message: string): PhoneError => new PhoneError('provider_sign_in', message);
+
 async function finish(body: RouteInput<Routes['finishProviderSignIn']>['body']): Promise<void> {
   await phone.session.adopt(await phone.api.finishProviderSignIn({ body: { ...body, device: thisDevice } }));
 }
@@ -22,7 +25,7 @@ export async function signInWithApple(): Promise<void> {
     requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
   }).catch((error: { code?: string }) => {
     if (error.code === 'ERR_REQUEST_CANCELED') return undefined;
-    throw new Error("Apple couldn't sign you in. Try again, or use your email address.", { cause: error });
+    throw failure("Apple couldn't sign you in. Try again, or use your email address.");
   });
   if (!credential?.identityToken) return;
   const name = [credential.fullName?.givenName, credential.fullName?.familyName].filter(Boolean).join(' ');
@@ -31,7 +34,7 @@ export async function signInWithApple(): Promise<void> {
 
 export async function startBrowserSignIn(provider: ProviderId, next: string): Promise<void> {
   const { ticket, url } = await phone.api.startProviderSignIn({ body: { provider, returnTo: RETURN_TO } });
-  if (url === null) throw new Error('This way of signing in works only in the iPhone app.');
+  if (url === null) throw failure('This way of signing in works only in the iPhone app.');
   await ports.secrets.set(ATTEMPT_KEY, JSON.stringify({ ticket, next }));
   await visitProvider(url);
 }
@@ -40,8 +43,8 @@ export async function startBrowserSignIn(provider: ProviderId, next: string): Pr
 export async function finishBrowserSignIn(code: string | undefined): Promise<string> {
   const stored = await ports.secrets.get(ATTEMPT_KEY);
   await ports.secrets.remove(ATTEMPT_KEY);
-  if (stored === null) throw new Error('This sign-in was not started on this device. Start again here.');
-  if (code === undefined) throw new Error('The sign-in was cancelled or refused.');
+  if (stored === null) throw failure('This sign-in was not started on this device. Start again here.');
+  if (code === undefined) throw failure('The sign-in was cancelled or refused.');
   const { ticket, next } = attemptSchema.parse(JSON.parse(stored));
   await finish({ ticket, code });
   return next;

@@ -20,7 +20,6 @@ export function LockControl({ view }: { view: LockView }): ReactElement {
   const retry = (): void => {
     phone.locks.dismissProblem(lock.id);
     phone.locks.search();
-    void phone.locks.refresh();
   };
   return (
     <Column gap="sm">

@@ -1,0 +1,197 @@
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Page } from 'playwright-core';
+import { describe, expect, test } from 'vitest';
+import { accessibilityFaults, DESKTOP_SIZE, PHONE_SIZE } from '../harness';
+import {
+  button,
+  dialog,
+  expectScreen,
+  expectState,
+  expectText,
+  field,
+  letIn,
+  radio,
+  sharedStage,
+} from './app';
+import { linkHub } from './hub';
+
+const stage = sharedStage();
+const WEEKDAYS = [1, 2, 3, 4, 5].map((weekday) => ({ weekday, startMin: 540, endMin: 1020 }));
+const visitedPaths = new Set<string>();
+
+describe.each([
+  ['phone', PHONE_SIZE],
+  ['desktop', DESKTOP_SIZE],
+])('axe finds no serious fault, in light or dark, at %s size', (size, viewport) => {
+  /** `SCREENSHOTS=<folder>` also keeps a picture of each. */
+  async function expectSound(page: Page, name: string) {
+    visitedPaths.add(new URL(page.url()).pathname.replace(/[\da-f-]{36}/g, ':id'));
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForFunction(
+        (scheme) => getComputedStyle(document.documentElement).colorScheme === scheme,
+        colorScheme,
+      );
+      expect.soft(await accessibilityFaults(page), `${name}, ${colorScheme}`).toEqual([]);
+      const folder = process.env.SCREENSHOTS;
+      if (folder) await page.screenshot({ path: join(folder, `${size}-${colorScheme}-${name}.png`) });
+    }
+  }
+
+  /** Opens a screen by its button, checks it once `words` show, and comes back. */
+  async function expectSoundBehind(page: Page, name: string | RegExp, words: string, picture: string) {
+    await button(page.getByRole('main'), name).click();
+    await expectText(page, words);
+    await expectSound(page, picture);
+    await button(page, 'Back').click();
+  }
+
+  test('before signing in', async () => {
+    const owner = await stage.signUp();
+    const door = await stage.addDoor({ owner, name: 'Front door' });
+    const invite = await owner.api.createMembership({
+      params: { id: door.lockId },
+      body: { inviteEmail: 'guest@example.com' },
+    });
+    const { page, goto } = await stage.openPhone({ viewport });
+    await expectScreen(page, 'Sign in');
+    await expectSound(page, 'sign-in');
+    await expectSoundBehind(page, 'Forgot password?', 'Send reset link', 'forgot-password');
+    await expectSoundBehind(page, 'Choose a server', 'In use now', 'server');
+    await button(page, 'Create an account').click();
+    await button(page, 'Create account').click();
+    await expectText(page, 'Enter your name.');
+    await expectSound(page, 'sign-up');
+    for (const [path, words, picture] of [
+      [invite.inviteUrl, 'Front door', 'invite-accept'],
+      ['/reset-password?code=old', 'New password', 'reset-password'],
+      ['/confirm?code=old', 'Sign in to finish', 'confirm'],
+      ['/signin-callback?error=denied', 'not started on this device', 'signin-callback'],
+      ['/nowhere', 'This link leads nowhere.', 'not-found'],
+    ] as const) {
+      await goto(path);
+      await expectText(page, words);
+      await expectSound(page, picture);
+    }
+  });
+
+  test('adding locks, and the profile', async () => {
+    const door = await stage.addDoor();
+    const owner = await stage.signUp();
+    const { page, goto } = await stage.openPhone({ as: owner, viewport });
+    await expectText(page, 'No locks yet');
+    await expectSound(page, 'locks-empty');
+    await button(page, 'Add lock').click();
+    await expectText(page, door.hardwareId);
+    await expectSound(page, 'add-lock');
+    await button(page, new RegExp(door.hardwareId)).click();
+    await expectSound(page, 'claim');
+    await button(page, 'Change lock').click();
+    await button(page, /^Add through a bridge/).click();
+    await button(page, 'Link a bridge').click();
+    const code = await page.getByTestId('bridge-code').innerText();
+    await expectSound(page, 'link-code');
+    await linkHub(stage.url, code);
+    await expectText(page, 'Side door');
+    await expectSound(page, 'bridges');
+
+    await stage.addDoor({ owner, name: 'Front door' });
+    const { lockId } = await stage.addDoor({ owner, name: 'Old flat' });
+    await owner.api.removeLock({ params: { id: lockId } });
+    await goto('/profile');
+    await expectScreen(page, 'Profile');
+    await expectSound(page, 'profile');
+    await expectSoundBehind(page, 'Notifications', 'Low battery', 'notifications');
+    await expectSoundBehind(page, 'Widget', '0 of 4 chosen', 'widget');
+    await expectSoundBehind(page, /^Devices/, 'This device', 'devices');
+    await expectSoundBehind(page, 'Password', 'Current password', 'password');
+    await expectSoundBehind(page, 'Delete account', 'First transfer or remove', 'delete-account');
+    await button(page, 'Removed locks').click();
+    await expectText(page, 'Old flat');
+    await expectSound(page, 'removed-locks');
+    await expectSoundBehind(page, /^Old flat/, 'No activity yet.', 'removed-activity');
+  });
+
+  test("a lock's own screens", async () => {
+    const owner = await stage.signUp();
+    const door = await stage.addDoor({ owner, name: 'Front door' });
+    const back = await stage.addDoor({
+      owner,
+      name: 'Garden gate behind the old bicycle shed',
+      bridge: true,
+    });
+    await stage.addDoor({ owner, name: 'Studio', type: 'access' });
+    await back.set({ battery: 12, thumbTurn: 'unlock' });
+    await letIn(owner, door, await stage.signUp({ displayName: 'Cleaner' }), { windows: WEEKDAYS });
+    const former = await letIn(owner, door, await stage.signUp({ displayName: 'Lodger' }));
+    await owner.api.revokeMembership({ params: { id: former.id } });
+    const bridge = await stage.addBridge();
+    const { page } = await stage.openPhone({ as: owner, viewport });
+    const main = page.getByRole('main');
+    await expectText(page, 'Low battery');
+    await expectSound(page, 'locks');
+
+    await button(main, /^Front door/).click();
+    await expectText(page, /^Bluetooth$/);
+    await expectSound(page, 'locked');
+    await button(page, 'Unlock').click();
+    await expectState(page, 'Unlocked');
+    await expectText(page, 'Unlocked by you');
+    await expectSound(page, 'unlocked');
+    await door.set({ jammed: true });
+    await button(page, 'Lock').click();
+    await expectState(page, 'Jammed');
+    await expectSound(page, 'jammed');
+    await expectSoundBehind(page, /^Activity/, 'Jammed when used', 'activity');
+    await expectSoundBehind(page, /^Sense/, 'Radius', 'sense');
+
+    await button(page, /^Settings/).click();
+    await expectSound(page, 'settings');
+    await expectSoundBehind(page, 'Transfer ownership', 'New owner', 'transfer');
+    await button(page, /^Time zone/).click();
+    await expectSound(page, 'time-zones');
+    await button(dialog(page), 'Close').click();
+    await button(page, 'Remove lock').click();
+    await expectSound(page, 'remove');
+    await button(page, 'Cancel').click();
+    await button(page, 'Back').click();
+
+    await button(page, /^Sharing/).click();
+    await button(page, 'Invite').click();
+    await field(page, 'Email').fill('guest@example.com');
+    await radio(page, 'Set hours').click();
+    await expectSound(page, 'invite');
+    await button(page, 'Last day: No end').click();
+    await page.getByRole('switch', { name: 'Remote control' }).click();
+    await expectSound(page, 'invite-end');
+    await button(page, 'Send invite').click();
+    await expectScreen(page, 'Invite ready');
+    await expectSound(page, 'invite-link');
+    await button(page, 'Done').click();
+    await expectText(page, 'Pending');
+    await expectSound(page, 'sharing');
+    await expectSoundBehind(page, /^(Edit )?Cleaner/, 'Also allow', 'member');
+    await expectSoundBehind(page, 'Access history', 'guest@example.com', 'history');
+    await button(page, 'Back').click();
+
+    await button(page, /^Bridge/).click();
+    await expectText(page, 'Use a bridge that you already have');
+    await expectSound(page, 'bridge-none');
+    await button(page, 'Pair a bridge').click();
+    await button(page, new RegExp(bridge.hardwareId)).click();
+    await expectSound(page, 'wifi');
+    await button(page, 'Back').click();
+    await button(page, /^Use a bridge/).click();
+    await expectText(page, /^Online$/);
+    await expectSound(page, 'bridge');
+  });
+});
+
+test("the checks above leave out no screen but the building console's", async () => {
+  const files = await readdir(new URL('../../../apps/mobile/src/app', import.meta.url), { recursive: true });
+  const paths = files
+    .filter((file) => file.endsWith('.tsx') && !/_layout|\+not-found|sites/.test(file))
+    .map((file) => `/app/${file}`.replace(/\/\(app\)|(\/index)?\.tsx/g, '').replace(/\[\w+]/g, ':id'));
+  expect([...visitedPaths].map((path) => path.replace(/\/$/, ''))).toEqual(expect.arrayContaining(paths));
+});
