@@ -1,10 +1,11 @@
 import { fillPlaceholders, type Query, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import type { Pool, PoolClient, QueryResultRow } from 'pg';
+import type { Pool, QueryResultRow } from 'pg';
+import type { Connection, Engine } from './engine';
 
 /** Drizzle over the pool, or over one transaction. A function that works in both takes this. */
-export type Db = Omit<NodePgDatabase, 'transaction'> & { $client: Pool | PoolClient };
+export type Db = Omit<NodePgDatabase, 'transaction'> & { $client: Connection };
 
 export type Tx = Db & {
   /** Runs `task` once the transaction has committed, and never if it rolls back. */
@@ -16,35 +17,26 @@ export type Transaction = <Result>(work: (tx: Tx) => Promise<Result>) => Promise
 const casing = 'snake_case';
 const dialect = new PgDialect({ casing });
 
-export function createDb(client: Pool | PoolClient): Db {
-  return drizzle({ client, casing });
+export function createDb(connection: Connection): Db {
+  // Drizzle asks for a pg client, and outside its own transactions calls nothing but `query`.
+  return drizzle({ client: connection as Pool, casing });
 }
 
-export function transactionsOn(pool: Pool): Transaction {
-  const dbs = new WeakMap<PoolClient, Db>();
+export function transactionsOn(engine: Engine): Transaction {
+  const dbs = new WeakMap<Connection, Db>();
   return async (work) => {
-    const client = await pool.connect();
-    const db = dbs.get(client) ?? createDb(client);
-    dbs.set(client, db);
     const tasks: (() => void)[] = [];
-    const tx: Tx = Object.assign(Object.create(db) as Db, {
-      afterCommit: (task: () => void) => void tasks.push(task),
-    });
-    let result;
-    try {
-      await client.query('begin');
-      result = await work(tx);
+    const result = await engine.withConnection(async (connection) => {
+      const db = dbs.get(connection) ?? createDb(connection);
+      dbs.set(connection, db);
+      const afterCommit = (task: () => void): void => void tasks.push(task);
+      await connection.query('begin');
+      const outcome = await work(Object.assign(Object.create(db) as Db, { afterCommit }));
       // Postgres answers a commit with a rollback when the work swallowed a failed statement.
-      const { command } = await client.query('commit');
+      const { command } = await connection.query('commit');
       if (command !== 'COMMIT') throw new Error('The transaction was rolled back by an earlier error');
-    } catch (error) {
-      await client.query('rollback').then(
-        () => client.release(),
-        (broken: Error) => client.release(broken),
-      );
-      throw error;
-    }
-    client.release();
+      return outcome;
+    });
     for (const task of tasks) task();
     return result;
   };

@@ -34,7 +34,7 @@ export function notFound(thing: string): HttpError {
 
 /** A fault that the operator can fix. Its message is one line, to be printed without a stack. */
 export class OperatorError extends Error {
-  override readonly name = 'OperatorError';
+  override readonly name: string = 'OperatorError';
 }
 
 /** The code of a system or Postgres error, which Drizzle wraps as a cause. */

@@ -4,7 +4,7 @@ export { errorCode, forbidden, HttpError, invalid, notFound, unauthorized } from
 export type { Feature } from './feature';
 export { callerSiteId, callerUserId, hotQuery, type HotQuery } from './hot-query';
 export type { RateLimit } from './rate-limits';
-export { RawJson } from './router';
+export { RawJson, Redirect } from './router';
 export type {
   ApiKey,
   BridgeCaller,

@@ -21,9 +21,17 @@ export interface MasterKey {
   derive(purpose: string): Buffer;
 }
 
+export function deriveKey(secret: Uint8Array, purpose: string): Buffer {
+  return Buffer.from(hkdfSync('sha256', secret, 'smart-lock master key', purpose, 32));
+}
+
+/** Recognises a master key without revealing it. */
+export function masterKeyCheck(secret: Uint8Array): string {
+  return deriveKey(secret, 'check').toString('hex');
+}
+
 export function createMasterKey(secret: Uint8Array, randomBytes: RandomBytes): MasterKey {
-  const derive = (purpose: string): Buffer =>
-    Buffer.from(hkdfSync('sha256', secret, 'smart-lock master key', purpose, 32));
+  const derive = (purpose: string): Buffer => deriveKey(secret, purpose);
   const key = derive('stored secrets');
   return {
     derive,

@@ -64,6 +64,15 @@ export class RawJson {
   }
 }
 
+/** Sends a browser elsewhere. */
+export class Redirect {
+  readonly url: string;
+
+  constructor(url: string) {
+    this.url = url;
+  }
+}
+
 export interface Download {
   filename: string;
   /** An iterable is read only as fast as the client takes it. */
@@ -81,7 +90,7 @@ export type RouteAnswer<R extends Route> = R extends { response: z.ZodType }
   ? WithDates<z.input<R['response']>> | RawJson
   : R extends { download: string }
     ? Download
-    : void;
+    : void | Redirect;
 
 export interface HandleOptions {
   /** In bytes. The default is 1 MB for JSON and 20 MB for an upload. */

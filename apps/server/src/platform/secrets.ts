@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import type { RandomBytes } from '@smart-lock/protocol';
+import { v4 } from 'uuid';
 
 /** Tells an API key from a sign-in token, so that each is looked up in one place only. */
 export const API_KEY_PREFIX = 'slk_';
@@ -12,4 +13,9 @@ export function newSecret(randomBytes: RandomBytes, prefix = ''): string {
 /** Random secrets cannot be guessed, so a fast hash is enough to make a stolen table useless. */
 export function hashSecret(secret: string): Buffer {
   return hash('sha256', secret, 'buffer');
+}
+
+/** A version 4 UUID. */
+export function newUuid(randomBytes: RandomBytes): string {
+  return v4({ random: randomBytes(16) });
 }

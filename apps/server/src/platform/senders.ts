@@ -12,6 +12,9 @@ export interface MailSender {
   send(mail: Mail): Promise<void>;
 }
 
+/** How long a push service keeps a push for a device that is off. */
+export const PUSH_LIFE_S = 24 * 60 * 60;
+
 export interface PushMessage {
   userId: string;
   title: string;

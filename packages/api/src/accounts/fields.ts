@@ -4,7 +4,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 256;
 
 const BAD_EMAIL = 'Enter an email address like name@example.com.';
-const LONG_PASSWORD = `Use at most ${MAX_PASSWORD_LENGTH} characters.`;
+const LONG_PASSWORD = `Use a password of at most ${MAX_PASSWORD_LENGTH} characters.`;
 
 /** Trimmed and lower-cased, so that two spellings of an address always compare equal. */
 export const emailAddress = z
@@ -20,11 +20,11 @@ export const displayName = z
   .string('Enter your name.')
   .trim()
   .min(1, 'Enter your name.')
-  .max(80, 'Use at most 80 characters.');
+  .max(80, 'Use a name of at most 80 characters.');
 
 export const newPassword = z
   .string('Choose a password.')
-  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
+  .min(MIN_PASSWORD_LENGTH, `Use a password of at least ${MIN_PASSWORD_LENGTH} characters.`)
   .max(MAX_PASSWORD_LENGTH, LONG_PASSWORD);
 
 export const currentPassword = z

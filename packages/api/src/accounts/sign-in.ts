@@ -109,6 +109,17 @@ export const signInRoutes = {
       url: z.string().nullable(),
     }),
   }),
+  returnFromProvider: route({
+    method: 'GET',
+    path: '/auth/providers/callback',
+    summary: 'The redirect URI to register with a provider. It sends the browser on to the app, with a 303',
+    caller: 'anyone',
+    query: z.object({
+      state: z.string().max(200).optional(),
+      code: z.string().max(4096).optional(),
+      error: z.string().max(200).optional(),
+    }),
+  }),
   finishProviderSignIn: route({
     method: 'POST',
     path: '/auth/providers/finish',

@@ -1,0 +1,4 @@
+import type { Feature } from '../platform';
+import { sendMail } from './queue';
+
+export const mailFeature: Feature = { jobs: [sendMail] };

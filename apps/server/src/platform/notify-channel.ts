@@ -1,0 +1,61 @@
+import { SECOND_MS } from '@smart-lock/protocol';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Channel, ChannelListener } from './engine';
+
+const CHANNEL = 'smart_lock';
+const RECONNECT_MS = SECOND_MS / 2;
+
+/** LISTEN and NOTIFY on one connection of their own, which comes back by itself when Postgres does. */
+export async function openNotifyChannel(
+  config: pg.ClientConfig,
+  listener: ChannelListener,
+  log: Logger,
+): Promise<Channel> {
+  let current: pg.Client | undefined;
+  let retry: NodeJS.Timeout | undefined;
+  let closed = false;
+
+  async function connect(): Promise<void> {
+    const client = new pg.Client(config);
+    client.on('error', () => {
+      if (client !== current) return;
+      log.warn('Lost the connection that listens for wake-ups');
+      current = undefined;
+      void client.end();
+      reconnectLater();
+    });
+    try {
+      await client.connect();
+      // A wake-up is worth nothing after a crash, so it need not wait for the disk.
+      await client.query(`set synchronous_commit = off; listen ${CHANNEL}`);
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
+    client.on('notification', ({ processId, payload }) => {
+      if (payload && processId !== Reflect.get(client, 'processID')) listener.received(payload);
+    });
+    if (closed) await client.end();
+    else current = client;
+  }
+
+  // The wait is for a real socket, so it is in real time.
+  function reconnectLater(): void {
+    if (closed) return;
+    retry = setTimeout(() => void connect().then(() => listener.reconnected(), reconnectLater), RECONNECT_MS);
+  }
+
+  await connect();
+  return {
+    async send(payload) {
+      if (!current) throw new Error('Not connected');
+      await current.query({ name: 'notify', text: `select pg_notify('${CHANNEL}', $1)`, values: [payload] });
+    },
+    async close() {
+      closed = true;
+      clearTimeout(retry);
+      await current?.end();
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import type { RandomBytes } from '@smart-lock/protocol';
+import { eq } from 'drizzle-orm';
+import { transactionsOn, type Db } from './database';
+import type { Engine } from './engine';
+import { OperatorError } from './errors';
+import { makePrivateFolder } from './files';
+import {
+  MASTER_KEY_BYTES,
+  masterKeyCheck,
+  masterKeyPath,
+  readMasterSecret,
+  writeMasterSecret,
+} from './master-key';
+import { migrate } from './migrations';
+import { serverState } from './schema';
+import type { Settings } from './settings';
+
+export async function configuredMasterSecret(settings: Settings): Promise<Uint8Array | undefined> {
+  return settings.masterSecret ?? (await readMasterSecret(masterKeyPath(settings.dataDir)));
+}
+
+export function masterKeySource(settings: Settings): string {
+  return settings.masterSecret ? 'MASTER_KEY' : masterKeyPath(settings.dataDir);
+}
+
+/** The master key that this database was made with, or undefined if it has none yet. */
+export async function verifiedMasterSecret(db: Db, settings: Settings): Promise<Uint8Array | undefined> {
+  const [check] = await db.select().from(serverState).where(eq(serverState.name, 'master-key-check'));
+  if (!check) return undefined;
+  const secret = await configuredMasterSecret(settings);
+  if (!secret) {
+    throw new OperatorError(
+      `This database needs the master key that it was made with. Copy it to ${masterKeySource(settings)}, or set MASTER_KEY.`,
+    );
+  }
+  if (masterKeyCheck(secret) !== check.value) {
+    throw new OperatorError(
+      `${masterKeySource(settings)} is not the master key that this database was made with.`,
+    );
+  }
+  return secret;
+}
+
+async function adoptMasterSecret(db: Db, settings: Settings, randomBytes: RandomBytes): Promise<Uint8Array> {
+  let secret = await configuredMasterSecret(settings);
+  if (!secret) {
+    secret = randomBytes(MASTER_KEY_BYTES);
+    await makePrivateFolder(settings.dataDir);
+    await writeMasterSecret(masterKeyPath(settings.dataDir), secret);
+  }
+  await db.insert(serverState).values({ name: 'master-key-check', value: masterKeyCheck(secret) });
+  return secret;
+}
+
+/** Migrates and returns the master key, in one transaction: a wrong key leaves the database as it was. */
+export function prepareDatabase(
+  engine: Engine,
+  settings: Settings,
+  randomBytes: RandomBytes,
+): Promise<Uint8Array> {
+  return transactionsOn(engine)(async (tx) => {
+    await migrate(tx.$client);
+    return (await verifiedMasterSecret(tx, settings)) ?? adoptMasterSecret(tx, settings, randomBytes);
+  });
+}
