@@ -35,6 +35,7 @@ CREATE TABLE "users" (
 	"display_name" text NOT NULL,
 	"password_hash" text,
 	"email_confirmed_at" timestamp (3) with time zone,
+	"review_access_since" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
