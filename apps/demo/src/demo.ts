@@ -52,8 +52,11 @@ export async function startDemo({ settings, clock, randomBytes, webAppDir }: Dem
   }
 
   try {
-    await world.start().finally(release);
-    return { url: await server.listen(), close };
+    await world.start();
+    const url = await server.listen();
+    await world.connectBridges(url);
+    release();
+    return { url, close };
   } catch (error) {
     await close();
     throw error;

@@ -21,7 +21,7 @@ export interface DoorView {
   /** Something blocks the bolt, so that its next run will stall. */
   jammed: boolean;
   battery: number;
-  /** How often it has been worked by key or thumb-turn since the demo started. */
+  /** How often it has been worked by key or thumb-turn. */
   handTurns: number;
 }
 

@@ -79,12 +79,8 @@ export class BridgeBox {
 
   private async start(): Promise<void> {
     if (this.program) return;
-    const { time, randomBytes, shelf } = this.around;
-    // Whatever address it was given at pairing, it reaches the demo's own server and nothing else.
-    const {
-      fetch,
-      services: { log },
-    } = this.around.server();
+    const { time, randomBytes, shelf, fetch } = this.around;
+    const { log } = this.around.server().services;
     const { radio, peripheral, file } = this;
     const storage = {
       read: async () => shelf.read(file),

@@ -11,11 +11,12 @@ export interface SavedDoor {
   type: LockType;
   body?: DoorSnapshot;
   handTurns?: number;
+  stuck?: boolean;
 }
 
 export class Door {
   private handTurns: number;
-  private stuck = false;
+  private stuck: boolean;
 
   private constructor(
     private readonly plan: SavedDoor,
@@ -23,6 +24,7 @@ export class Door {
     around: Surroundings,
   ) {
     this.handTurns = plan.handTurns ?? 0;
+    this.stuck = plan.stuck ?? false;
     let before = lock.snapshot();
     lock.onChange((now) => {
       const stalled = before.moving !== null && now.moving === null;
@@ -82,6 +84,6 @@ export class Door {
   }
 
   saved(): SavedDoor {
-    return { ...this.plan, body: this.lock.snapshot(), handTurns: this.handTurns };
+    return { ...this.plan, body: this.lock.snapshot(), handTurns: this.handTurns, stuck: this.stuck };
   }
 }

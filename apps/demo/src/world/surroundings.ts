@@ -1,3 +1,4 @@
+import type { Fetch } from '@smart-lock/api';
 import type { RandomBytes } from '@smart-lock/protocol';
 import type { Server } from '@smart-lock/server';
 import type { VirtualAir } from '@smart-lock/simulator';
@@ -11,6 +12,8 @@ export interface Surroundings {
   randomBytes: RandomBytes;
   shelf: Shelf;
   server(): Server;
+  /** Reaches the demo's own server, whatever host the address names. */
+  fetch: Fetch;
   /** Has the house saved and drawn again. */
   changed(): void;
 }

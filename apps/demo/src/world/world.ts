@@ -6,6 +6,7 @@ import {
   type LockType,
   type RandomBytes,
 } from '@smart-lock/protocol';
+import type { Fetch } from '@smart-lock/api';
 import { HttpError, type Mail, type PushMessage, type Server } from '@smart-lock/server';
 import { SeededRandom, VirtualAir } from '@smart-lock/simulator';
 import { pushTokenOf, type Boot } from '../phone-line';
@@ -40,6 +41,7 @@ export class World implements Surroundings {
   private readonly saved: SavedHouse;
   private readonly watchers = new Set<() => void>();
   private readonly hangings = new Turns();
+  private serverUrl = '';
   private isRunning = false;
   private postChanged = false;
   private cancelSave: Cancel | undefined;
@@ -66,7 +68,6 @@ export class World implements Surroundings {
     for (const [id, settings] of Object.entries(phones)) this.phones.set(id, new Phone(id, settings, this));
     for (const door of doors) this.doors.set(door.id, await Door.hang(door, this));
     for (const bridge of bridges) this.bridges.set(bridge.id, new BridgeBox(bridge, this));
-    await Promise.all([...this.bridges.values()].map((bridge) => bridge.restart()));
     // A lock takes a claim for ten minutes after its button is pressed, and a newcomer may take longer to get there.
     this.air.onScanStart(({ uuid }) => {
       for (const { lock } of this.doors.values())
@@ -75,6 +76,17 @@ export class World implements Surroundings {
     this.isRunning = true;
     this.save();
   }
+
+  async connectBridges(serverUrl: string): Promise<void> {
+    this.serverUrl = serverUrl;
+    await Promise.all([...this.bridges.values()].map((bridge) => bridge.restart()));
+  }
+
+  // Over a real socket, so that the server notices at once when a bridge is unplugged.
+  readonly fetch: Fetch = (url, init) => {
+    const { pathname, search } = new URL(url);
+    return fetch(this.serverUrl + pathname + search, init);
+  };
 
   async stop(): Promise<void> {
     await Promise.all([...this.bridges.values()].map((bridge) => bridge.stop()));
