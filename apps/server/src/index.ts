@@ -1,4 +1,6 @@
+export { restore } from './backup/load-backup';
 export { createMailSender } from './create-services';
+export { backup, createPasswordResetLink } from './operator';
 export type { Services } from './platform';
 export { forbidden, HttpError, invalid, notFound, OperatorError } from './platform/errors';
 export { bearerToken } from './platform/http/api-request';

@@ -2,9 +2,12 @@ import type { Fetch } from '@smart-lock/api';
 import type { FastifyInstance } from 'fastify';
 import { createAccountsFeature } from './accounts';
 import { createPasswords } from './accounts/passwords';
+import { finishRestore } from './backup/after-restore';
 import { createServices } from './create-services';
 import { features as otherFeatures } from './features';
+import { performForOperator } from './operator';
 import type { Feature, Services } from './platform';
+import { openControlPort } from './platform/control-port';
 import { embeddedUpkeep } from './platform/embedded-upkeep';
 import { holdNothing } from './platform/engine';
 import { createApp } from './platform/http/app';
@@ -65,6 +68,14 @@ async function assemble(options: ServerOptions, onClose: Step[]): Promise<Server
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
   await store.start(jobs);
   onClose.push(() => store.stop());
+  await finishRestore(services, features);
+  if (engine.kind === 'embedded' && !options.engine) {
+    onClose.push(
+      await openControlPort(settings.dataDir, randomBytes, (request) =>
+        performForOperator(engine, services, request),
+      ),
+    );
+  }
   const runner = new JobRunner(
     services,
     store,

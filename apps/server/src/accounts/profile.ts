@@ -70,6 +70,11 @@ export function profileRoutes(router: Router, accounts: Accounts): void {
     return describeUser(await readUser(db, caller.userId));
   });
 
+  router.handle(accountRoutes.finishAccessReview, async ({ caller }) => {
+    await db.update(users).set({ reviewAccessSince: null }).where(eq(users.id, caller.userId));
+    return describeUser(await readUser(db, caller.userId));
+  });
+
   router.handle(accountRoutes.changePassword, async ({ caller, body }) => {
     await requireProof(accounts, caller, 'currentPassword', body.currentPassword);
     const passwordHash = await passwords.hash(body.newPassword);

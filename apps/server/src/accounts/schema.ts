@@ -9,6 +9,8 @@ export const users = pgTable('users', {
   displayName: text().notNull(),
   passwordHash: text(),
   emailConfirmedAt: instant(),
+  /** Set for owners after a restore: the time of the backup. */
+  reviewAccessSince: instant(),
   createdAt: instant().notNull(),
 });
 

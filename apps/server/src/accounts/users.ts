@@ -13,6 +13,7 @@ export function describeUser(user: UserRow): WithDates<User> {
     displayName: user.displayName,
     emailConfirmed: user.emailConfirmedAt !== null,
     hasPassword: user.passwordHash !== null,
+    reviewAccessSince: user.reviewAccessSince ?? undefined,
     createdAt: user.createdAt,
   };
 }
@@ -49,7 +50,7 @@ async function requireRightToSignUp({ services, features }: Accounts, tx: Tx, em
 export async function createUser(
   accounts: Accounts,
   tx: Tx,
-  user: Omit<UserRow, 'id' | 'createdAt'>,
+  user: Pick<UserRow, 'email' | 'displayName' | 'passwordHash' | 'emailConfirmedAt'>,
 ): Promise<UserRow | undefined> {
   const { services } = accounts;
   await requireRightToSignUp(accounts, tx, user.email);

@@ -1,4 +1,5 @@
-import { link, mkdir, open, rm, type FileHandle } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, open, rename, rm, type FileHandle } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { errorCode, OperatorError } from './errors';
 
@@ -21,14 +22,17 @@ export async function createPrivateFile(
   write: (file: FileHandle) => Promise<void>,
 ): Promise<void> {
   const draft = `${path}.${process.pid}.partial`;
-  const file = await open(draft, 'w', 0o600);
+  const file = await open(draft, 'w', 0o600).catch((error: unknown) => {
+    throw new OperatorError(`Cannot write ${path} (${errorCode(error)}).`);
+  });
   try {
     await write(file);
     await file.sync();
-    await link(draft, path);
+    if (existsSync(path)) throw new OperatorError(`${path} already exists.`);
+    await rename(draft, path);
   } finally {
     await file.close();
-    await rm(draft);
+    await rm(draft, { force: true });
   }
   await syncFolder(dirname(path));
 }

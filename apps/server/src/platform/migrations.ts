@@ -7,7 +7,7 @@ const FOLDER = new URL('../../migrations/', import.meta.url);
 /** Any number will do, as long as every process takes the same advisory lock. */
 const SETUP_LOCK = 0x51_0c_4b;
 
-export const MIGRATIONS_TABLE = 'schema_migrations';
+export const MIGRATIONS_TABLE = 'smart_lock_migrations';
 
 export interface Migration {
   name: string;

@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 import type { Channel, ChannelListener } from './engine';
 
 const CHANNEL = 'smart_lock';
+/** Every running server has one connection by this name. */
+export const LISTENER_NAME = 'smart-lock listener';
 const RECONNECT_MS = SECOND_MS / 2;
 
 /** LISTEN and NOTIFY on one connection of their own, which comes back by itself when Postgres does. */
@@ -17,7 +19,7 @@ export async function openNotifyChannel(
   let closed = false;
 
   async function connect(): Promise<void> {
-    const client = new pg.Client(config);
+    const client = new pg.Client({ ...config, application_name: LISTENER_NAME });
     client.on('error', () => {
       if (client !== current) return;
       log.warn('Lost the connection that listens for wake-ups');

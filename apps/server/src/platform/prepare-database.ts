@@ -11,7 +11,7 @@ import {
   readMasterSecret,
   writeMasterSecret,
 } from './master-key';
-import { migrate } from './migrations';
+import { appliedMigrations, knownMigrations, migrate, refuseUnknownMigrations } from './migrations';
 import { serverState } from './schema';
 import type { Settings } from './settings';
 
@@ -38,6 +38,15 @@ export async function verifiedMasterSecret(db: Db, settings: Settings): Promise<
       `${masterKeySource(settings)} is not the master key that this database was made with.`,
     );
   }
+  return secret;
+}
+
+/** For commands that read a database and must not migrate it under a server that is running. */
+export async function requireMasterSecret(db: Db, settings: Settings): Promise<Uint8Array> {
+  const applied = await appliedMigrations(db.$client);
+  refuseUnknownMigrations('The database', applied, knownMigrations());
+  const secret = applied.length > 0 && (await verifiedMasterSecret(db, settings));
+  if (!secret) throw new OperatorError('The database is empty. Check DATABASE_URL or SMART_LOCK_DATA.');
   return secret;
 }
 

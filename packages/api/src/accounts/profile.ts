@@ -36,6 +36,13 @@ export const profileRoutes = {
     body: updateProfileBody,
     response: userSchema,
   }),
+  finishAccessReview: route({
+    method: 'DELETE',
+    path: '/me/access-review',
+    summary: 'Say that you have reviewed access since the server was restored',
+    caller: 'user',
+    response: userSchema,
+  }),
   changePassword: route({
     method: 'POST',
     path: '/me/password',

@@ -16,6 +16,8 @@ export const userSchema = z.object({
   emailConfirmed: z.boolean(),
   /** False for an account that has only ever signed in through a provider. */
   hasPassword: z.boolean(),
+  /** The server was restored from a backup of this time, so this owner's later changes to access are lost. */
+  reviewAccessSince: timestamp.optional(),
   createdAt: timestamp,
 });
 export type User = z.infer<typeof userSchema>;

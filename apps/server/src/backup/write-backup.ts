@@ -1,0 +1,54 @@
+import { writeFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import type { Clock } from '@smart-lock/protocol';
+import { transactionsOn } from '../platform/database';
+import type { Connection, Engine } from '../platform/engine';
+import { createPrivateFile } from '../platform/files';
+import { appliedMigrations } from '../platform/migrations';
+import { requireMasterSecret } from '../platform/prepare-database';
+import type { Settings } from '../platform/settings';
+import { FORMAT, VERSION, type Batch, type End, type Header } from './format';
+import { ownTables } from './tables';
+
+const ROWS_PER_BATCH = 2000;
+
+async function* lines(connection: Connection, header: Header): AsyncGenerator<string> {
+  const line = (value: Header | Batch | End): string => `${JSON.stringify(value)}\n`;
+  yield line(header);
+  let totalRows = 0;
+  for (const table of await ownTables(connection)) {
+    await connection.query(`declare dump no scroll cursor for select (t.*)::text as row from "${table}" t`);
+    for (;;) {
+      const { rows } = await connection.query<{ row: string }>(`fetch ${ROWS_PER_BATCH} from dump`);
+      if (rows.length === 0) break;
+      totalRows += rows.length;
+      yield line({ table, rows: rows.map(({ row }) => row) });
+    }
+    await connection.query('close dump');
+  }
+  yield line({ totalRows });
+}
+
+/** Writes one consistent moment of the database, whatever is being written meanwhile. */
+export function writeBackup(
+  engine: Engine,
+  { settings, clock }: { settings: Settings; clock: Clock },
+  path: string,
+): Promise<void> {
+  return transactionsOn(engine)(async (tx) => {
+    const connection = tx.$client;
+    await connection.query(`set transaction isolation level repeatable read, read only;
+      set local datestyle = iso; set local extra_float_digits = 3; set local statement_timeout = 0`);
+    const header: Header = {
+      format: FORMAT,
+      version: VERSION,
+      createdAt: new Date(clock.now()).toISOString(),
+      migrations: await appliedMigrations(connection),
+      masterKey: Buffer.from(await requireMasterSecret(tx, settings)).toString('hex'),
+    };
+    await createPrivateFile(path, (file) =>
+      pipeline(lines(connection, header), createGzip({ level: 3 }), (zipped) => writeFile(file, zipped)),
+    );
+  });
+}
