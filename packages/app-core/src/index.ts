@@ -1,3 +1,12 @@
+export { feedView } from './activity/feeds';
+export { describeEvent, METHOD_LABELS } from './activity/wording';
+export { createPhone } from './create-phone';
+export { bluetoothAdvice, messageOf, MESSAGES } from './messages';
+export { senseView } from './sense/view';
+export { scrubTelemetry } from './telemetry';
+export { describeAge, plural } from './views/age';
+export { lockView, lockViews, STATE_LABELS } from './views/lock';
+export { widgetChoices } from './widget/widget';
 export * from './outcome';
 export type * from './phone';
 export type * from './ports';

@@ -1,4 +1,4 @@
-import type { ApiClient, Lock, RouteInput, Routes, User } from '@smart-lock/api';
+import type { ApiClient, Lock, LockChanges, User } from '@smart-lock/api';
 import type { Cancel, Clock } from '@smart-lock/protocol';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Outcome } from './outcome';
@@ -6,7 +6,6 @@ import type { OsEvents, Position } from './ports';
 import type { ActivityFilter, LockAction, PhoneState, SenseMode } from './state';
 
 export type PhoneStore = Pick<StoreApi<PhoneState>, 'getState' | 'getInitialState' | 'subscribe'>;
-export type LockChanges = NonNullable<RouteInput<Routes['updateLock']>['body']>;
 
 /**
  * The whole app without React. Unless it says otherwise, an action rejects with an `ApiError`, an `UnreachableError`
@@ -79,7 +78,7 @@ export interface SetupActions {
   locateHome(): Promise<Position>;
   /** After an interruption, calling it again resumes the claim. */
   claimLock(details: { hardwareId: string; name: string; home?: Position }): Promise<Lock>;
-  /** A wrong Wi-Fi password rejects with the code `wifi_password`, and can be retried. */
+  /** A wrong Wi-Fi password rejects with the code `wrong-password`, and can be retried. */
   pairBridge(pairing: BridgePairing): Promise<void>;
 }
 

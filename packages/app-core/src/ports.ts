@@ -1,4 +1,4 @@
-import type { Fetch } from '@smart-lock/api';
+import type { Fetch, PushRegistration } from '@smart-lock/api';
 import type { Cancel, Clock, Radio, RandomBytes } from '@smart-lock/protocol';
 import type { WidgetSnapshot } from './widget/snapshot';
 
@@ -107,17 +107,13 @@ export interface LocalNotification {
   expiresAt?: number;
 }
 
-export interface PushRegistration {
-  /** An Expo push token, or a browser's subscription as JSON. */
-  token: string;
-  platform: DevicePort['platform'];
-}
-
 export interface NotificationsPort {
   permission(): Promise<NotificationPermission>;
   request(): Promise<NotificationPermission>;
   show(notification: LocalNotification): Promise<void>;
   dismiss(id: string): Promise<void>;
+  /** At sign-out: withdraws every notification and stops pushes, even if the server cannot be told. */
+  clear(): Promise<void>;
   /** Null where the device cannot receive pushes. Only a browser calls `webPushKey`, for the server's VAPID key. */
   pushRegistration(webPushKey: () => Promise<string | null>): Promise<PushRegistration | null>;
 }

@@ -1,22 +1,21 @@
 import type { ActivityEvent, Invite, Lock, User } from '@smart-lock/api';
+import type { LockAction, LockState, RadioStatus } from '@smart-lock/protocol';
 import type { LocationPermission, NotificationPermission } from './ports';
 
-export type LockAction = 'lock' | 'unlock';
-export type LockState = 'locked' | 'unlocked' | 'jammed' | 'unknown';
-export type CommandSource = 'app' | 'widget' | 'auto' | 'notify';
-export type BluetoothStatus = 'on' | 'off' | 'denied' | 'undetermined' | 'unsupported';
-export type SenseMode = 'off' | 'notify' | 'auto';
+export type { LockAction, LockState };
+export type BluetoothStatus = RadioStatus;
+export type SenseMode = Lock['sense']['mode'];
 
 /** What this phone has learnt about one lock by itself, beside the server's row. */
 export interface Door {
   /** The lock's last reply, or `unknown` after a command that got none. */
-  reading?: { state: LockState; at: number };
+  reading?: { state: LockState; at: number; pulsing?: boolean };
   battery?: { pct: number; at: number };
   /** When the lock was last heard at a usable strength. */
   heardAt?: number;
-  /** Heard within the last few seconds, or connected. */
-  inRange?: boolean;
-  pending?: { action: LockAction; source: CommandSource };
+  /** `near`: connected, or heard in the last few seconds. `recent`: heard in the last ten minutes. */
+  range?: 'near' | 'recent';
+  pending?: LockAction;
   /** Why the last command did not succeed. */
   problem?: string;
 }
@@ -40,12 +39,12 @@ export interface Feed {
 export interface NearbyDevice {
   hardwareId: string;
   type: 'bolt' | 'access' | 'bridge';
-  rssi: number;
+  rssi: number | null;
 }
 
 /** The scan behind Add Lock and bridge pairing. */
 export interface Discovery {
-  /** `blocked` means that `PhoneState.bluetooth` is not `on`. */
+  /** `blocked` means that `PhoneState.bluetooth` is not `ready`. */
   status: 'idle' | 'scanning' | 'finished' | 'blocked';
   /** In the order found, so that a row does not move under the finger. */
   found: NearbyDevice[];
@@ -76,11 +75,16 @@ export interface PhoneState {
   bluetooth: BluetoothStatus;
   locationPermission: LocationPermission;
   notificationPermission: NotificationPermission;
+  /** How many locks can have Sense on this device. */
+  geofenceLimit: number;
+  widgetAvailable: boolean;
 
   locks: Lock[];
   /** False until the first list has come, from the cache or the server. */
   locksLoaded: boolean;
   invites: Invite[];
+  /** Invites are not listed until the address is confirmed. */
+  confirmationNeeded: boolean;
   /** The lock whose screens are open. It becomes null when that lock is removed or access to it ends. */
   selectedLockId: string | null;
   doors: Record<string, Door>;

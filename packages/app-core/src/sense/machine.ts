@@ -7,12 +7,16 @@ export const ARMING_MS = 5 * MINUTE_MS;
 export const LISTEN_MS = 2 * MINUTE_MS;
 /** Geofences report late, so the lock may be heard a little before the entry. Longer ago, the user was already in. */
 const ENTRY_LAG_MS = 3 * MINUTE_MS;
+/** Time for someone who has just crossed the radius to get clear of it, and of the lock's range. */
+export const EXIT_CHECK_MS = MINUTE_MS;
 export const PROMPT_MS = 30 * MINUTE_MS;
 
-const absence = z.object({
+export const absence = z.object({
   since: z.number(),
   /** From when the lock was silent and an accurate fix lay outside the radius. */
   provenAt: z.number().optional(),
+  /** The last accurate fix that was clear of the house. Until then the user cannot have gone in. */
+  seenAwayAt: z.number().optional(),
   /** When the lock was first heard again. */
   heardAt: z.number().optional(),
   /** Set between entering the radius and the decision. */
@@ -21,23 +25,23 @@ const absence = z.object({
   otherDoor: z.enum(['bolt', 'access']).optional(),
 });
 
-/** What Sense remembers about one lock. Null while the user is at home, or not known to be away. */
-export const presence = absence.nullable();
 export type Absence = z.infer<typeof absence>;
+/** What Sense remembers about one lock. Null while the user is at home, or not known to be away. */
 export type Presence = Absence | null;
+
+export type ExitFinding = 'gone' | 'lock_heard' | 'still_inside' | 'unclear';
 
 export type SenseInput =
   | { type: 'exit'; at: number }
   /** What the phone found on checking the exit reported at `at`. */
-  | { type: 'exit_checked'; at: number; found: 'gone' | 'lock_heard' | 'still_inside' | 'unclear' }
+  | { type: 'exit_checked'; at: number; found: ExitFinding; checkedAt: number }
+  | { type: 'seen_away'; at: number }
   | { type: 'heard'; at: number }
   | { type: 'enter'; at: number; now: number }
   /** The first fix after an entry. */
   | { type: 'located'; outside: boolean; auto: boolean }
   | {
       type: 'at_door';
-      /** The user was seen walking up, so the entry was fresh and they are not indoors already. */
-      approached: boolean;
       unlocked: boolean;
       /** When any door of the home was last unlocked. */
       lastUnlockAt: number | null;
@@ -69,11 +73,14 @@ const skip = (reason: SkipReason): Step => ({ presence: null, effect: { type: 's
 
 type Input<Type extends SenseInput['type']> = Extract<SenseInput, { type: Type }>;
 
-function exitChecked(away: Absence, { at, found }: Input<'exit_checked'>): Step {
+function exitChecked(away: Absence, { at, found, checkedAt }: Input<'exit_checked'>): Step {
   if (found === 'lock_heard' || found === 'still_inside') return skip(found);
   const proven = found === 'gone';
+  const provenAt = checkedAt - at <= EXIT_CHECK_MS ? at : checkedAt;
   return {
-    presence: proven ? { ...away, provenAt: away.provenAt ?? at } : away,
+    presence: proven
+      ? { since: away.since, provenAt: away.provenAt ?? provenAt, seenAwayAt: checkedAt }
+      : { ...away, heardAt: undefined },
     effect: away.since === at ? { type: 'left', proven } : undefined,
   };
 }
@@ -110,7 +117,8 @@ function atDoor(away: Absence, enteredAt: number, door: Input<'at_door'>): Step 
   if (door.unlocked) return skip('already_unlocked');
   const lastUnlockAt = door.lastUnlockAt ?? -Infinity;
   if (lastUnlockAt >= enteredAt) return door.shared ? prompt('maybe_inside') : skip('came_in');
-  if (!door.approached && lastUnlockAt > away.since) return prompt('maybe_inside');
+  // The OS does not say how late an entry is, so that unlock may have been the user's own.
+  if (lastUnlockAt > (away.seenAwayAt ?? away.since)) return prompt('maybe_inside');
   return { presence: null, effect: { type: 'unlock' } };
 }
 
@@ -130,8 +138,11 @@ export function step(current: Presence, input: SenseInput): Step {
   switch (input.type) {
     case 'exit_checked':
       return exitChecked(current, input);
+    case 'seen_away':
+      return { presence: { ...current, seenAwayAt: input.at } };
     case 'heard':
-      return { presence: { ...current, heardAt: current.heardAt ?? input.at } };
+      if (current.heardAt !== undefined || current.enteredAt !== undefined) return { presence: current };
+      return { presence: { ...current, heardAt: input.at } };
     case 'enter':
       return enter(current, input);
     case 'used':

@@ -1,8 +1,7 @@
 import type { Fetch } from '@smart-lock/api';
-import type { Cancel, Clock } from '@smart-lock/protocol';
+import type { Cancel, Clock, LockAction } from '@smart-lock/protocol';
 import type {
   Breadcrumb,
-  DevicePort,
   Geofence,
   LocationPermission,
   NotificationPermission,
@@ -13,7 +12,6 @@ import type {
   SecretsPort,
   StoragePort,
 } from '../ports';
-import type { LockAction } from '../state';
 import type { WidgetSnapshot } from '../widget/snapshot';
 import { memoryStorage, virtualSecrets } from './memory';
 import { createVirtualLocation, type Gps } from './virtual-location';
@@ -25,7 +23,7 @@ export interface VirtualDeviceOptions {
   clock: Clock;
   fetch: Fetch;
   serverUrl: string;
-  platform?: DevicePort['platform'];
+  platform?: 'ios' | 'android';
   name?: string;
   timezone?: string;
   position?: Position;

@@ -1,10 +1,6 @@
+import type { PushRegistration } from '@smart-lock/api';
 import type { Clock } from '@smart-lock/protocol';
-import type {
-  LocalNotification,
-  NotificationPermission,
-  NotificationsPort,
-  PushRegistration,
-} from '../ports';
+import type { LocalNotification, NotificationPermission, NotificationsPort } from '../ports';
 
 export interface TrayItem extends Omit<LocalNotification, 'data'> {
   data: unknown;
@@ -49,6 +45,7 @@ export function createVirtualTray(clock: Clock, push: PushRegistration, changed:
       },
       show: async (notification) => add(notification),
       dismiss: async (id) => remove(id),
+      clear: async () => items.forEach(({ id }) => remove(id)),
       pushRegistration: async () => push,
     },
     items: () => items.filter(({ expiresAt = Infinity }) => expiresAt > clock.now()),

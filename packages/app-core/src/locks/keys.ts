@@ -1,0 +1,107 @@
+import type { Lock } from '@smart-lock/api';
+import { MINUTE_MS, type Credential } from '@smart-lock/protocol';
+import { z } from 'zod';
+import { parseJson, type Slot } from '../cache';
+import { isStatus, type Core } from '../core';
+import type { Roster } from './roster';
+
+/** A key is renewed at every chance, but chances that come this close together count as one. */
+const RENEW_AFTER_MS = 10 * MINUTE_MS;
+/** A site's doors are renewed a few at a time, to leave room for a tap. */
+const RENEWALS_AT_ONCE = 4;
+
+const credential = z.object({ token: z.string(), secret: z.string() });
+/** What goes with a key and is no secret. The policy can be far larger than a keychain entry. */
+const keyFacts = z
+  .object({ terms: z.string(), askedAt: z.number(), policy: z.string().nullable() })
+  .nullable();
+
+/** All that a key depends on. When it changes, the key may no longer say what the server would. */
+function termsOf(lock: Lock): string {
+  return JSON.stringify([lock.policyVersion, lock.offlineAccessDays, lock.timezone, lock.grants]);
+}
+
+/** This phone's key to each lock, in the keychain. */
+export class Keys {
+  private readonly loaded = new Map<string, Credential>();
+  private readonly renewing = new Map<string, Promise<void>>();
+
+  constructor(
+    private readonly core: Core,
+    private readonly roster: Roster,
+  ) {
+    roster.lost.add((lockId) => core.detach(this.remove(lockId)));
+  }
+
+  async get(lockId: string): Promise<Credential | undefined> {
+    if (this.loaded.has(lockId)) return this.loaded.get(lockId);
+    const { signal } = this.core;
+    const text = await this.core.quietly(this.core.ports.secrets.get(`key.${lockId}`));
+    const stored = parseJson(credential, text ?? null);
+    if (stored && !signal.aborted && !this.loaded.has(lockId)) this.loaded.set(lockId, stored);
+    return this.loaded.get(lockId);
+  }
+
+  policy(lockId: string): string | null {
+    return this.facts(lockId).get()?.policy ?? null;
+  }
+
+  /** Never rejects. Without a new key, the old one stays. */
+  renew(lock: Lock): Promise<void> {
+    const renewal =
+      this.renewing.get(lock.id) ??
+      this.core.quietly(this.fetch(lock)).finally(() => this.renewing.delete(lock.id));
+    this.renewing.set(lock.id, renewal);
+    return renewal;
+  }
+
+  async renewDue(): Promise<void> {
+    const due = this.core.state.locks.filter((lock) => lock.driver === null && this.isDue(lock));
+    const work = async (): Promise<void> => {
+      for (let lock = due.shift(); lock && this.core.state.online; lock = due.shift()) await this.renew(lock);
+    };
+    await Promise.all(Array.from({ length: RENEWALS_AT_ONCE }, work));
+  }
+
+  async removeAll(): Promise<void> {
+    const lockIds = [...this.core.state.locks.map(({ id }) => id), ...this.core.cache.namesAfter('key.')];
+    await Promise.all([...new Set(lockIds)].map((lockId) => this.remove(lockId)));
+  }
+
+  private facts(lockId: string): Slot<z.infer<typeof keyFacts>> {
+    return this.core.cache.slot(`key.${lockId}`, keyFacts, null);
+  }
+
+  private isDue(lock: Lock): boolean {
+    const facts = this.facts(lock.id).get();
+    return (
+      facts?.terms !== termsOf(lock) || Math.abs(this.core.clock.now() - facts.askedAt) >= RENEW_AFTER_MS
+    );
+  }
+
+  private async fetch(lock: Lock): Promise<void> {
+    const { api, clock, ports, signal } = this.core;
+    const note = (policy: string | null): boolean =>
+      this.facts(lock.id).set({ terms: termsOf(lock), askedAt: clock.now(), policy });
+    try {
+      const { token, secret, policy } = await clock.learnFrom(() =>
+        api.issueToken({ params: { id: lock.id } }),
+      );
+      if (signal.aborted || !this.core.findLock(lock.id)) return;
+      this.loaded.set(lock.id, { token, secret });
+      note(policy);
+      await ports.secrets.set(`key.${lock.id}`, JSON.stringify({ token, secret }));
+    } catch (error) {
+      // With no hours in the coming day there is no new key, but the old one may still lock up.
+      if (isStatus(error, 403)) note(this.policy(lock.id));
+      else if (isStatus(error, 404)) this.roster.drop([lock.id]);
+      else throw error;
+    }
+  }
+
+  private remove(lockId: string): Promise<void> {
+    this.loaded.delete(lockId);
+    this.facts(lockId).remove();
+    return this.core.ports.secrets.remove(`key.${lockId}`);
+  }
+}

@@ -1,0 +1,82 @@
+import type { Lock } from '@smart-lock/api';
+import { isStatus, type Core } from '../core';
+import { Listeners } from '../waiting';
+
+function without<Value>(record: Record<string, Value>, ids: Set<string>): Record<string, Value> {
+  return Object.fromEntries(Object.entries(record).filter(([id]) => !ids.has(id)));
+}
+
+/** The user's locks. Answers can cross on the way, so each is merged with what has happened since it was asked for. */
+export class Roster {
+  /** Access to a lock has ended. */
+  readonly lost = new Listeners<[lockId: string]>();
+  private edits = 0;
+  private readonly editedAt = new Map<string, number>();
+
+  constructor(private readonly core: Core) {}
+
+  async reloadAll(): Promise<void> {
+    const askedAt = this.edits;
+    const { items } = await this.core.api.listLocks();
+    const isFresh = (id: string): boolean => (this.editedAt.get(id) ?? 0) > askedAt;
+    this.replace([
+      ...items.filter(({ id }) => !isFresh(id)),
+      ...this.core.state.locks.filter(({ id }) => isFresh(id)),
+    ]);
+  }
+
+  async reload(lockId: string, signal?: AbortSignal): Promise<Lock | undefined> {
+    try {
+      this.put([await this.core.api.getLock({ params: { id: lockId }, signal })]);
+    } catch (error) {
+      if (!isStatus(error, 404)) throw error;
+      this.drop([lockId]);
+    }
+    return this.core.findLock(lockId);
+  }
+
+  put(rows: Lock[]): void {
+    const locks = new Map(this.core.state.locks.map((lock) => [lock.id, lock]));
+    const newer = rows.filter((row) => row.feedNumber >= (locks.get(row.id)?.feedNumber ?? 0));
+    if (newer.length === 0) return;
+    for (const row of newer) {
+      locks.set(row.id, row);
+      this.editedAt.set(row.id, ++this.edits);
+    }
+    this.replace([...locks.values()]);
+  }
+
+  patch(lockId: string, changes: Partial<Lock>): void {
+    const lock = this.core.findLock(lockId);
+    if (lock) this.put([{ ...lock, ...changes }]);
+  }
+
+  drop(lockIds: string[]): void {
+    if (lockIds.length === 0) return;
+    for (const id of lockIds) this.editedAt.set(id, ++this.edits);
+    this.replace(this.core.state.locks.filter(({ id }) => !lockIds.includes(id)));
+  }
+
+  private replace(locks: Lock[]): void {
+    const { state } = this.core;
+    if (!state.user) return;
+    const lost = new Set(state.locks.map(({ id }) => id));
+    for (const { id } of locks) lost.delete(id);
+    const widgetAllowed = (id: string): boolean => locks.some((lock) => lock.id === id && lock.widgetAllowed);
+    this.core.set({
+      locks: locks.sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id)),
+      locksLoaded: true,
+      ...(!state.widgetLockIds.every(widgetAllowed) && {
+        widgetLockIds: state.widgetLockIds.filter(widgetAllowed),
+      }),
+      ...(lost.size > 0 && {
+        selectedLockId: state.selectedLockId && lost.has(state.selectedLockId) ? null : state.selectedLockId,
+        doors: without(state.doors, lost),
+        feeds: without(state.feeds, lost),
+        unconfirmedRemote: state.unconfirmedRemote.filter((id) => !lost.has(id)),
+        senseHistory: state.senseHistory.filter(({ lockId }) => !lost.has(lockId)),
+      }),
+    });
+    for (const id of lost) this.lost.emit(id);
+  }
+}

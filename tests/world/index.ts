@@ -1,0 +1,3 @@
+export * from './world';
+export * from './world-bridge';
+export * from './world-phone';
