@@ -1,0 +1,63 @@
+import { readFileSync, statSync } from 'node:fs';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import { SeededRandom } from '@smart-lock/simulator';
+import { expect, it, onTestFinished } from 'vitest';
+import { keepWriting } from './load';
+import { balancedOver, clientOn, runCommand, serve, signUp, temporaryFolder } from './server-process';
+
+it('keeps every acknowledged write through SIGKILL at random moments, and stays guarded', async () => {
+  const env = { SMART_LOCK_DATA: join(temporaryFolder(), 'data') };
+  const servers = [await serve(env)];
+  const people = await Promise.all(['a', 'b', 'c'].map((name) => signUp(balancedOver(servers), name)));
+  const writers = people.map(keepWriting);
+  const random = new SeededRandom('kills');
+
+  for (let kills = 0; kills < 5; kills++) {
+    await Promise.all(writers.map((writer) => writer.progress(10)));
+    await setTimeout(random.int(0, 300));
+    await servers[0]!.stop('SIGKILL');
+    servers[0] = await serve(env);
+  }
+  const second = await runCommand(['serve'], env);
+  await Promise.all(writers.map((writer) => writer.progress(10).then(writer.stop)));
+
+  expect(second.code).toBe(1);
+  expect(second.stderr.trim().split('\n').at(-1)).toMatch(
+    /^error: The data folder .* is in use by another smart-lock process/,
+  );
+  for (const [index, { api }] of people.entries()) {
+    expect((await api.getProfile()).displayName).toBe(String(writers[index]!.acknowledged()));
+  }
+  expect(statSync(env.SMART_LOCK_DATA).mode & 0o777).toBe(0o700);
+  expect(statSync(join(env.SMART_LOCK_DATA, 'master.key')).mode & 0o777).toBe(0o600);
+});
+
+it('syncs its log to the disk before it answers each write', async () => {
+  const folder = temporaryFolder();
+  const env = { SMART_LOCK_DATA: join(folder, 'data') };
+  const trace = join(folder, 'trace');
+  const server = await serve(env, ['strace', '-y', '-e', 'trace=fsync,write,writev', '-o', trace]);
+  const tracer = server.child.pid!;
+  const traced = Number(readFileSync(`/proc/${tracer}/task/${tracer}/children`, 'utf8'));
+  const exited = once(server.child, 'exit');
+  onTestFinished(() => {
+    if (server.child.exitCode === null) process.kill(traced, 'SIGKILL');
+  });
+
+  const { api, email } = await signUp(balancedOver([server]), 'writer');
+  for (let write = 0; write < 20; write++) await api.updateProfile({ body: { displayName: String(write) } });
+  const calls = readFileSync(trace, 'utf8').match(/fsync\(.*pg_wal\/[0-9A-F]+>|HTTP\/1\.1 200/g)!;
+  const order = calls.map((call) => (call.startsWith('fsync') ? 'sync ' : 'answer ')).join('');
+  expect(order).toMatch(/^((sync )+answer ){20,21}(sync )*$/);
+
+  // The same running server also makes the operator's reset link, since no other process can open its database.
+  const link = new URL((await runCommand(['reset-password', email], env)).stdout);
+  const body = { code: link.searchParams.get('code')!, password: 'set from the command line' };
+  expect(link.origin).toBe(server.url);
+  expect((await clientOn(balancedOver([server])).resetPassword({ body })).user.email).toBe(email);
+
+  process.kill(traced, 'SIGTERM');
+  expect(await exited).toEqual([0, null]);
+});
