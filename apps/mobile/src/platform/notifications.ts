@@ -48,6 +48,12 @@ export const notifications: NotificationsPort = {
     });
   },
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
+  async clear() {
+    await Promise.all([
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.unregisterForNotificationsAsync(),
+    ]);
+  },
   async pushRegistration() {
     const projectId: unknown = Constants.expoConfig?.extra?.eas?.projectId;
     if (typeof projectId !== 'string') return null;

@@ -3,25 +3,34 @@ import type { SenseTarget } from './view';
 
 /**
  * A driver is parked by the time the entry is reported, and looks just like someone whose entry came half an hour
- * late. A second region this much further out wakes the app while they are still on the way.
+ * late. A region this much further out wakes the app while they are still on the way.
  */
-const OUTER_RING_M = 400;
-const OUTER_SUFFIX = '.outer';
+const FAR_RING_M = 400;
+/** A walker crosses a smaller radius faster than the OS reports it, so listening starts from a ring outside it. */
+const SMALL_RADIUS_M = 100;
+const NEAR_RING_M = 130;
 
-/** A region for each lock, and an outer one for auto-unlock while the OS has regions to spare. */
-export function geofencesOf(targets: SenseTarget[], limit: number): Geofence[] {
-  const inner = targets.map(({ lockId, home, radiusM }) => ({ id: lockId, ...home, radiusM }));
-  const outer = targets
-    .filter(({ auto }) => auto)
-    .map(({ lockId, home, radiusM }) => ({
-      id: lockId + OUTER_SUFFIX,
-      ...home,
-      radiusM: radiusM + OUTER_RING_M,
-    }));
-  return [...inner, ...outer].slice(0, limit).sort((a, b) => a.id.localeCompare(b.id));
+type Ring = 'far' | 'near';
+
+function ringOf({ lockId, home }: SenseTarget, ring: Ring, radiusM: number): Geofence {
+  return { id: `${lockId}.${ring}.outer`, ...home, radiusM };
 }
 
-export function parseGeofenceId(id: string): { lockId: string; outer: boolean } {
-  const outer = id.endsWith(OUTER_SUFFIX);
-  return { lockId: outer ? id.slice(0, -OUTER_SUFFIX.length) : id, outer };
+/** A region for each lock, and outer rings for auto-unlock while the OS has regions to spare. */
+export function geofencesOf(targets: SenseTarget[], limit: number): Geofence[] {
+  const auto = targets.filter((target) => target.auto);
+  return [
+    ...targets.map(({ lockId, home, radiusM }) => ({ id: lockId, ...home, radiusM })),
+    ...auto.map((target) => ringOf(target, 'far', target.radiusM + FAR_RING_M)),
+    ...auto
+      .filter(({ radiusM }) => radiusM < SMALL_RADIUS_M)
+      .map((target) => ringOf(target, 'near', NEAR_RING_M)),
+  ]
+    .slice(0, limit)
+    .sort((a, b) => a.id.localeCompare(b.id));
+}
+
+export function parseGeofenceId(id: string): { lockId: string; ring: Ring | undefined } {
+  const [lockId = '', ring] = id.split('.');
+  return { lockId, ring: ring === 'far' || ring === 'near' ? ring : undefined };
 }

@@ -17,6 +17,8 @@ export const absence = z.object({
   provenAt: z.number().optional(),
   /** The last accurate fix that was clear of the house. Until then the user cannot have gone in. */
   seenAwayAt: z.number().optional(),
+  /** A second exit came. It is the OS repeating itself, unless an entry was lost and this is a new trip. */
+  exitRepeated: z.boolean().optional(),
   /** When the lock was first heard again. */
   heardAt: z.number().optional(),
   /** Set between entering the radius and the decision. */
@@ -73,14 +75,23 @@ const skip = (reason: SkipReason): Step => ({ presence: null, effect: { type: 's
 
 type Input<Type extends SenseInput['type']> = Extract<SenseInput, { type: Type }>;
 
+/** A repeated exit keeps the first one's time. After a sign of having been home, it starts a new absence. */
+function exit(current: Presence, at: number): Absence {
+  if (!current || current.heardAt !== undefined || current.otherDoor) return { since: at };
+  if (at - (current.enteredAt ?? at) > LISTEN_MS) return { since: at };
+  return { ...current, enteredAt: undefined, exitRepeated: true };
+}
+
 function exitChecked(away: Absence, { at, found, checkedAt }: Input<'exit_checked'>): Step {
   if (found === 'lock_heard' || found === 'still_inside') return skip(found);
   const proven = found === 'gone';
   const provenAt = checkedAt - at <= EXIT_CHECK_MS ? at : checkedAt;
   return {
-    presence: proven
-      ? { since: away.since, provenAt: away.provenAt ?? provenAt, seenAwayAt: checkedAt }
-      : { ...away, heardAt: undefined },
+    presence: {
+      ...away,
+      heardAt: undefined,
+      ...(proven && { provenAt: away.provenAt ?? provenAt, seenAwayAt: checkedAt }),
+    },
     effect: away.since === at ? { type: 'left', proven } : undefined,
   };
 }
@@ -105,7 +116,7 @@ function afterOtherDoor(door: 'bolt' | 'access'): Step {
 }
 
 function located(away: Absence, enteredAt: number, { outside, auto }: Input<'located'>): Step {
-  if (outside) return { presence: { ...away, enteredAt: undefined } };
+  if (outside && away.heardAt === undefined) return { presence: { ...away, enteredAt: undefined } };
   if (away.otherDoor) return afterOtherDoor(away.otherDoor);
   if (!auto) return prompt('arrived');
   if (away.provenAt === undefined || enteredAt - away.provenAt < ARMING_MS) return prompt('unproven');
@@ -119,6 +130,7 @@ function atDoor(away: Absence, enteredAt: number, door: Input<'at_door'>): Step 
   if (lastUnlockAt >= enteredAt) return door.shared ? prompt('maybe_inside') : skip('came_in');
   // The OS does not say how late an entry is, so that unlock may have been the user's own.
   if (lastUnlockAt > (away.seenAwayAt ?? away.since)) return prompt('maybe_inside');
+  if (away.exitRepeated && enteredAt - lastUnlockAt < ARMING_MS) return prompt('unproven');
   return { presence: null, effect: { type: 'unlock' } };
 }
 
@@ -127,12 +139,7 @@ function atDoor(away: Absence, enteredAt: number, door: Input<'at_door'>): Step 
  * the entry. The caller stores the new presence before it acts on the effect, so an unlock spends its arming first.
  */
 export function step(current: Presence, input: SenseInput): Step {
-  if (input.type === 'exit') {
-    // A repeated exit keeps the first one's time. After a sign of being home, it starts a new absence.
-    const wasHome = !current || current.heardAt !== undefined || current.otherDoor !== undefined;
-    const next = wasHome ? { since: input.at } : { ...current, enteredAt: undefined };
-    return { presence: next, effect: { type: 'check_exit' } };
-  }
+  if (input.type === 'exit') return { presence: exit(current, input.at), effect: { type: 'check_exit' } };
   if (!current) return { presence: null };
 
   switch (input.type) {

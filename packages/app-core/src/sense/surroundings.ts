@@ -36,11 +36,12 @@ export async function checkExit(
   around: Surroundings,
   target: SenseTarget,
   signal: AbortSignal,
+  justHeard = false,
 ): Promise<{ found: ExitFinding; checkedAt: number }> {
   const { clock } = around;
   const giveUpAt = clock.monotonic() + EXIT_CHECK_MS;
   const deaf = target.bluetooth && !(await around.canHear());
-  let heard = false;
+  let heard = justHeard;
   const stop = around.listen((lockId) => (heard ||= lockId === target.lockId));
   try {
     for (;;) {

@@ -1,4 +1,4 @@
-import { SECOND_MS, sleep, type Cancel } from '@smart-lock/protocol';
+import { SECOND_MS, type Cancel } from '@smart-lock/protocol';
 import type { Slot } from '../cache';
 import { distanceM } from '../geo';
 import type { Outcome } from '../outcome';
@@ -18,7 +18,7 @@ const AT_DOOR_RSSI = -70;
 const SAME_HOME_M = 100;
 /** A fix this close to home may be indoors. */
 const HOUSE_M = 25;
-/** Someone who turns up at the house unseen reaches the door soon. Later than this, they came from a room inside. */
+/** Someone who turns up at the house unseen hears the lock soon. Otherwise they are deep inside, and never left. */
 const FROM_HOUSE_MS = 30 * SECOND_MS;
 /** A weak lock can go unheard for a few seconds, so the phone listens on after it has judged an exit real. */
 const SECOND_THOUGHTS_MS = 30 * SECOND_MS;
@@ -52,14 +52,15 @@ interface Task {
 /** Feeds the Sense machine with what the OS reports and the phone finds, and does what the machine decides. */
 export class SenseWatcher {
   private readonly tasks = new Map<string, Task>();
+  private readonly stopped = new AbortController();
 
   constructor(private readonly ports: SensePorts) {}
 
   crossed({ geofenceId, kind, at }: GeofenceEvent): Promise<void> {
-    const { lockId, outer } = parseGeofenceId(geofenceId);
+    const { lockId, ring } = parseGeofenceId(geofenceId);
     const target = this.ports.targets().find((candidate) => candidate.lockId === lockId);
     if (!target) return Promise.resolve();
-    if (outer) return kind === 'enter' ? this.approach(target) : Promise.resolve();
+    if (ring) return kind === 'enter' ? this.approach(target, ring === 'near') : Promise.resolve();
     const running = this.tasks.get(lockId);
     if (running?.kind === kind) return running.done;
     running?.controller.abort();
@@ -94,6 +95,7 @@ export class SenseWatcher {
   }
 
   stop(): void {
+    this.stopped.abort();
     for (const task of this.tasks.values()) task.controller.abort();
   }
 
@@ -138,14 +140,36 @@ export class SenseWatcher {
       const effect = this.apply(lockId, { type: 'exit_checked', at, ...finding });
       await this.carryOut(target, effect);
       if (effect?.type !== 'left' || !effect.proven || !target.bluetooth) return;
-      const stop = ports.listen((heardId) => this.heard(heardId));
-      await sleep(ports.clock, SECOND_THOUGHTS_MS, signal);
-      stop();
+      if (!(await this.hears(lockId, SECOND_THOUGHTS_MS, signal))) return;
+      this.heard(lockId);
+      const second = await checkExit(ports, target, signal, true);
+      if (signal.aborted) return;
+      const revised = this.apply(lockId, { type: 'exit_checked', at, ...second });
+      if (revised?.type === 'skip') await this.carryOut(target, revised);
     });
   }
 
-  private async approach(target: SenseTarget): Promise<void> {
-    if (this.ports.absences.get()[target.lockId]) await this.locate(target);
+  private async hears(lockId: string, limitMs: number, parent: AbortSignal): Promise<boolean> {
+    const { clock, listen } = this.ports;
+    const heard = await withTimeLimit(clock, limitMs, [parent], (signal) =>
+      firstOf<true>(signal, (deliver) => listen((heardId) => heardId === lockId && deliver(true))),
+    );
+    return heard ?? false;
+  }
+
+  /** Close to home, hearing the lock is as good as the OS's word that the radius has been entered. */
+  private async approach(target: SenseTarget, close: boolean): Promise<void> {
+    const { lockId } = target;
+    if (!this.ports.absences.get()[lockId]) return;
+    await this.awake(async () => {
+      const [heard] = await Promise.all([
+        close && this.hears(lockId, LISTEN_MS, this.stopped.signal),
+        this.locate(target),
+      ]);
+      // A phone that is still on its way out may be told of the ring late.
+      if (heard && this.tasks.get(lockId)?.kind !== 'exit')
+        await this.crossed({ geofenceId: lockId, kind: 'enter' });
+    });
   }
 
   private async locate(target: SenseTarget): Promise<Fix | undefined> {
@@ -170,8 +194,13 @@ export class SenseWatcher {
       if (effect?.type === 'listen') {
         const approached =
           ports.clock.now() - (ports.absences.get()[lockId]?.seenAwayAt ?? -Infinity) < ARMING_MS;
-        const listenMs = approached || !isAccurate(fix) ? LISTEN_MS : FROM_HOUSE_MS;
-        const door = await this.reachDoor(target, enteredAt + listenMs, signal);
+        const reaching = new AbortController();
+        const reached = withTimeLimit(ports.clock, Infinity, [signal, reaching.signal], (limit) =>
+          this.reachDoor(target, enteredAt + LISTEN_MS, limit),
+        );
+        if (!approached && isAccurate(fix) && !(await this.hears(lockId, FROM_HOUSE_MS, signal)))
+          reaching.abort();
+        const door = await reached;
         if (signal.aborted) return;
         const shared = target.type === 'access';
         effect = this.apply(lockId, door ? { type: 'at_door', shared, ...door } : { type: 'not_reached' });

@@ -1,3 +1,4 @@
+import { pushRegistrationSchema } from '@smart-lock/api';
 import type { NotificationPermission, NotificationsPort, OsEvents } from '@smart-lock/app-core';
 import type { Cancel } from '@smart-lock/protocol';
 import { z } from 'zod';
@@ -27,12 +28,22 @@ export const notifications: NotificationsPort = {
     const worker = await navigator.serviceWorker.getRegistration();
     for (const shown of (await worker?.getNotifications({ tag: id })) ?? []) shown.close();
   },
+  async clear() {
+    if (!supported) return;
+    const worker = await navigator.serviceWorker.getRegistration();
+    for (const shown of (await worker?.getNotifications()) ?? []) shown.close();
+    await (await worker?.pushManager.getSubscription())?.unsubscribe();
+  },
   async pushRegistration(webPushKey) {
     const applicationServerKey = permission() === 'granted' ? await webPushKey() : null;
     if (!applicationServerKey) return null;
     const { pushManager } = await navigator.serviceWorker.ready;
     const subscription = await pushManager.subscribe({ userVisibleOnly: true, applicationServerKey });
-    return { token: JSON.stringify(subscription), platform: 'web' };
+    return pushRegistrationSchema.parse({
+      platform: 'web',
+      token: subscription.endpoint,
+      keys: subscription.toJSON().keys,
+    });
   },
 };
 
