@@ -6,18 +6,19 @@ import { finishRestore } from './backup/after-restore';
 import { createServices } from './create-services';
 import { features as otherFeatures } from './features';
 import { performForOperator } from './operator';
-import type { Feature, Services } from './platform';
+import type { Services } from './platform';
 import { openControlPort } from './platform/control-port';
-import { embeddedUpkeep } from './platform/embedded-upkeep';
 import { holdNothing } from './platform/engine';
 import { createApp } from './platform/http/app';
 import { inProcessFetch } from './platform/http/in-process-fetch';
-import { listen, localUrl, stopListening } from './platform/http/listen';
+import { isEveryAddress, listen, localUrl, stopListening } from './platform/http/listen';
 import { JobRunner } from './platform/job-runner';
 import { createLog } from './platform/log';
 import { openEngine } from './platform/open-engine';
-import { LIMIT_SCALE, purgeRateLimits } from './platform/rate-limits';
+import { PeriodicSchedule } from './platform/periodic-schedule';
+import { LIMIT_SCALE } from './platform/rate-limits';
 import { RequestLimiter } from './platform/request-limiter';
+import { upkeep } from './platform/upkeep';
 import type { ServerOptions } from './server-options';
 
 export interface Server {
@@ -61,10 +62,7 @@ async function assemble(options: ServerOptions, onClose: Step[]): Promise<Server
   onClose.push(() => wakeups.close());
 
   const passwords = createPasswords(randomBytes, holdTime, options.passwordCost);
-  const upkeep: Feature = {
-    periodic: engine.kind === 'embedded' ? [purgeRateLimits, embeddedUpkeep] : [purgeRateLimits],
-  };
-  const features = [createAccountsFeature(otherFeatures, passwords), ...otherFeatures, upkeep];
+  const features = [createAccountsFeature(otherFeatures, passwords), ...otherFeatures];
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
   await store.start(jobs);
   onClose.push(() => store.stop());
@@ -76,11 +74,12 @@ async function assemble(options: ServerOptions, onClose: Step[]): Promise<Server
       ),
     );
   }
+  const tasks = [...features.flatMap((feature) => feature.periodic ?? []), ...upkeep(engine, store)];
   const runner = new JobRunner(
     services,
     store,
     jobs,
-    features.flatMap((feature) => feature.periodic ?? []),
+    new PeriodicSchedule(services, tasks, engine.kind === 'server'),
   );
   onClose.push(() => runner.stop());
 
@@ -114,6 +113,9 @@ async function assemble(options: ServerOptions, onClose: Step[]): Promise<Server
       } catch (error) {
         await close();
         throw error;
+      }
+      if (!settings.publicUrl && isEveryAddress(settings.host)) {
+        log.warn('PUBLIC_URL is not set, so links in invites and mail work on this machine alone');
       }
       return localUrl(settings.host, port);
     },

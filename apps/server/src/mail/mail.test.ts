@@ -4,10 +4,12 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { listenOnLoopback, startTestServer, type TestServer } from '../testing';
 import { queueMail } from './queue';
+import { createSmtpSender } from './smtp-sender';
 
 let inbox: { to: string[]; source: string }[];
 let refusal: Error | undefined;
 let attempts: number;
+let port: number;
 let server: TestServer;
 
 const smtp = new SMTPServer({
@@ -29,7 +31,8 @@ const smtp = new SMTPServer({
 });
 
 beforeAll(async () => {
-  const SMTP_URL = `smtp://locks:p%40ss%20word@127.0.0.1:${await listenOnLoopback(smtp.server)}`;
+  port = await listenOnLoopback(smtp.server);
+  const SMTP_URL = `smtp://locks:p%40ss%20word@127.0.0.1:${port}`;
   server = await startTestServer({ mailSender: undefined, env: { SMTP_URL, SIGNUP: 'invite' } });
 });
 beforeEach(() => {
@@ -89,4 +92,19 @@ it("keeps a user's text from adding headers", async () => {
   await send('Front\r\nBcc: other@example.com');
   expect(inbox[0]!.to).toEqual(['guest@example.com']);
   expect(inbox[0]!.source).not.toMatch(/^Bcc:/m);
+});
+
+it('sends nothing unencrypted to another machine, unless the address allows it', async () => {
+  // The sender does not recognise this spelling of loopback, and so takes it for another machine.
+  const url = `smtp://locks:p%40ss%20word@[::ffff:127.0.0.1]:${port}`;
+  const sendBy = (address: string) =>
+    createSmtpSender(address, () => 'locks@example.com', server.services.log).send({
+      to: 'guest@example.com',
+      subject: 'Hello',
+      text: 'Hello',
+    });
+  await expect(sendBy(url)).rejects.toMatchObject({ code: 'ETLS' });
+  expect(inbox).toEqual([]);
+  await sendBy(`${url}?requireTLS=false`);
+  expect(inbox).toHaveLength(1);
 });

@@ -12,7 +12,7 @@ interface Answer {
 
 export interface HotQuery<Values> {
   /** Returns no row when the token is not signed in. */
-  bySession: Statement<Values & { callerTokenHash: Uint8Array }, Answer>;
+  bySession: Statement<Values & { callerTokenHash: string }, Answer>;
   byUser: Statement<Values & { callerUserId: string; callerSiteId: string | null }, Answer>;
 }
 

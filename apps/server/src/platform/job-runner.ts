@@ -1,7 +1,6 @@
-import { MINUTE_MS, SECOND_MS, type Cancel } from '@smart-lock/protocol';
-import { sql } from 'drizzle-orm';
-import { statement } from './database';
+import { SECOND_MS, type Cancel } from '@smart-lock/protocol';
 import { JOBS_TOPIC, type JobStore, type StoredJob } from './job-store';
+import type { PeriodicSchedule } from './periodic-schedule';
 import type { Job, PeriodicTask, Services } from './services';
 
 const POLL_MS = 5 * SECOND_MS;
@@ -10,40 +9,25 @@ const CONCURRENCY = 10;
 /** Lets the request that queued a job be answered first, and gathers the jobs of a busy moment into one fetch. */
 const GATHER_MS = 25;
 
-// A start in the future means that the clock was set back, which must not stop the task until it catches up.
-const claimPeriodicRun = statement<{ name: string; now: Date; due: Date; ahead: Date }, { name: string }>(
-  'claim_periodic_run',
-  sql`insert into periodic_runs as run values (${sql.placeholder('name')}, ${sql.placeholder('now')})
-      on conflict (name) do update set started_at = excluded.started_at
-      where run.started_at <= ${sql.placeholder('due')} or run.started_at > ${sql.placeholder('ahead')}
-      returning name`,
-);
-
 /** Runs queued jobs and periodic tasks. Each queue and task has its own lane, so a slow one delays no other. */
 export class JobRunner {
   private readonly services: Services;
   private readonly store: JobStore;
   private readonly jobs: Map<string, Job<never>>;
-  private readonly tasks: readonly PeriodicTask[];
+  private readonly schedule: PeriodicSchedule;
   private readonly lanes = new Map<string, Promise<void>>();
-  private readonly lastTried = new Map<string, number>();
   private readonly pollMs: number;
   private unsubscribe: Cancel | undefined;
   private cancelPoll: Cancel | undefined;
   private pollAt = Infinity;
   private stopped = false;
 
-  constructor(
-    services: Services,
-    store: JobStore,
-    jobs: readonly Job<never>[],
-    tasks: readonly PeriodicTask[],
-  ) {
+  constructor(services: Services, store: JobStore, jobs: readonly Job<never>[], schedule: PeriodicSchedule) {
     this.services = services;
     this.store = store;
     this.jobs = new Map(jobs.map((job) => [job.name, job]));
-    this.tasks = [...tasks, { name: 'supervise-jobs', everyMs: 2 * MINUTE_MS, run: () => store.supervise() }];
-    this.pollMs = Math.min(POLL_MS, ...tasks.map(({ everyMs }) => everyMs));
+    this.schedule = schedule;
+    this.pollMs = Math.min(POLL_MS, ...schedule.tasks.map(({ everyMs }) => everyMs));
   }
 
   start(): void {
@@ -54,7 +38,7 @@ export class JobRunner {
   /** Resolves once nothing is left that is due, including what the jobs themselves queued. */
   async runDue(): Promise<void> {
     await Promise.all(this.lanes.values());
-    for (const task of this.dueTasks()) await this.inLane(task.name, () => this.runTask(task));
+    for (const task of this.schedule.due()) await this.inLane(task.name, () => this.runTask(task));
     for (let due = await this.dueJobs(); due.length > 0 && !this.stopped; due = await this.dueJobs()) {
       for (const job of due) await this.inLane(job.name, () => this.drain(job));
     }
@@ -81,7 +65,7 @@ export class JobRunner {
   }
 
   private async poll(): Promise<void> {
-    for (const task of this.dueTasks()) void this.inLane(task.name, () => this.runTask(task));
+    for (const task of this.schedule.due()) void this.inLane(task.name, () => this.runTask(task));
     for (const job of await this.dueJobs()) void this.inLane(job.name, () => this.drain(job));
   }
 
@@ -95,24 +79,8 @@ export class JobRunner {
     return lane;
   }
 
-  private dueTasks(): PeriodicTask[] {
-    const now = this.services.clock.now();
-    return this.tasks.filter(
-      ({ name, everyMs }) => Math.abs(now - (this.lastTried.get(name) ?? 0)) >= everyMs,
-    );
-  }
-
   private async runTask(task: PeriodicTask): Promise<void> {
-    const now = this.services.now();
-    const claimed = await claimPeriodicRun(this.services.db, {
-      name: task.name,
-      now,
-      due: new Date(now.getTime() - task.everyMs),
-      ahead: new Date(now.getTime() + task.everyMs),
-    });
-    if (claimed.length === 0) return;
-    this.lastTried.set(task.name, now.getTime());
-    await task.run(this.services);
+    if (await this.schedule.claim(task)) await task.run(this.services);
   }
 
   private async dueJobs(): Promise<Job<never>[]> {

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { HOUR_MS, SECOND_MS, type Clock } from '@smart-lock/protocol';
 import type { Logger } from 'pino';
 import { PgBoss, type Db as BossDb, type JobWithMetadata } from 'pg-boss';
@@ -13,6 +14,7 @@ const LONGEST_RETRY_DELAY_S = (6 * HOUR_MS) / SECOND_MS;
 /** A job that is still active after this long is taken to have died with its process. */
 const ABANDONED_AFTER_S = 5 * 60;
 const INSERT_BATCH = 2000;
+const BOSS_NOW = 'pgboss.job_now()';
 
 export type StoredJob = JobWithMetadata<{ sealed: string }>;
 
@@ -121,8 +123,19 @@ export class JobStore implements JobQueue {
       retryBackoff: true,
       retryDelayMax: LONGEST_RETRY_DELAY_S,
     }));
-    await this.boss.insert(job.name, rows, { db: this.onInjectedClock(tx.$client) });
+    await this.boss.insert(job.name, rows, { db: this.preparedInsert(tx.$client) });
     if (!runAt) wakeups.wakeAfter(tx, JOBS_TOPIC);
+  }
+
+  /** Every lock event queues a push, so this statement is planned once and takes the time as a value. */
+  private preparedInsert(connection: Connection): BossDb {
+    return {
+      executeSql: (original, values = []) => {
+        const text = original.replaceAll(BOSS_NOW, () => `($${values.length + 1}::timestamptz)`);
+        const name = `job_${hash('sha1', text)}`;
+        return connection.query({ name, text, values: [...values, new Date(this.parts.clock.now())] });
+      },
+    };
   }
 
   /**
@@ -134,7 +147,7 @@ export class JobStore implements JobQueue {
       executeSql: (text, values) => {
         if (!this.installed) return connection.query(text, values);
         const now = `('${new Date(this.parts.clock.now()).toISOString()}'::timestamptz)`;
-        return connection.query(text.replaceAll('pgboss.job_now()', now), values);
+        return connection.query(text.replaceAll(BOSS_NOW, now), values);
       },
     };
   }

@@ -15,6 +15,11 @@ export function hashSecret(secret: string): Buffer {
   return hash('sha256', secret, 'buffer');
 }
 
+/** The same hash as a `bytea` literal, which costs a hot read less to make than a Buffer does. */
+export function hashSecretForSql(secret: string): string {
+  return `\\x${hash('sha256', secret)}`;
+}
+
 /** A version 4 UUID. */
 export function newUuid(randomBytes: RandomBytes): string {
   return v4({ random: randomBytes(16) });

@@ -8,7 +8,7 @@ import { wants, withDefaults, type Relation } from './preferences';
 
 /** Expo asks for this long before its receipts are read. */
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
-/** News of a door goes stale, so the retries end after about a quarter of an hour. */
+/** News of a door goes stale, so the retries end after about ten minutes. */
 export const PUSH_RETRY = { limit: 6, firstDelayMs: 10 * SECOND_MS };
 
 export type UserPush = Omit<PushMessage, 'devices'>;

@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import type { Route } from '@smart-lock/api';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Logger } from 'pino';
 import { HttpError, unauthorized } from '../errors';
 import type { HotQuery } from '../hot-query';
 import type { RequestLimiter } from '../request-limiter';
@@ -15,7 +16,7 @@ import {
   type RouteRequest,
   type Router,
 } from '../router';
-import { API_KEY_PREFIX, hashSecret } from '../secrets';
+import { API_KEY_PREFIX, hashSecretForSql } from '../secrets';
 import type { Services } from '../services';
 import { ApiRequest, bearerToken, networkOf } from './api-request';
 import type { Callers } from './callers';
@@ -33,7 +34,7 @@ interface Parts {
   limiter: RequestLimiter;
 }
 
-function send(reply: FastifyReply, route: Route, answer: unknown): FastifyReply {
+function send(log: Logger, reply: FastifyReply, route: Route, answer: unknown): FastifyReply {
   if (answer instanceof RawJson) return reply.type(JSON_TYPE).send(answer.text);
   if (answer instanceof Redirect) return reply.redirect(answer.url, 303);
   if (route.response) {
@@ -42,10 +43,15 @@ function send(reply: FastifyReply, route: Route, answer: unknown): FastifyReply 
   }
   if (!route.download) return reply.code(204).send();
   const { filename, body } = answer as Download;
+  // Once a download has begun, a failure can only cut the connection, so it is logged here.
+  const stream = (parts: AsyncIterable<unknown>): Readable =>
+    Readable.from(parts, { objectMode: false }).once('error', (error) => {
+      if (reply.raw.headersSent) log.error({ err: error, route: route.path }, 'A download failed');
+    });
   return reply
     .type(`${route.download}; charset=utf-8`)
     .header('content-disposition', contentDisposition(filename))
-    .send(typeof body === 'string' ? body : Readable.from(body, { objectMode: false }));
+    .send(typeof body === 'string' ? body : stream(body));
 }
 
 export class ApiRouter implements Router {
@@ -79,7 +85,7 @@ export class ApiRouter implements Router {
         input.query = validateText(route.query, request.query, 'query');
         if (route.upload) input.body = bytes ?? Buffer.alloc(0);
         else if (route.body) input.body = validate(route.body, parseJson(bytes), 'body');
-        return send(reply, route, await handler(input as RouteRequest<R>));
+        return send(this.parts.services.log, reply, route, await handler(input as RouteRequest<R>));
       },
     });
   }
@@ -119,7 +125,7 @@ export class ApiRouter implements Router {
           callerUserId: key.userId,
           callerSiteId: key.apiKey?.siteId ?? null,
         })
-      : query.bySession(services.db, { ...values, callerTokenHash: hashSecret(token) }));
+      : query.bySession(services.db, { callerTokenHash: hashSecretForSql(token), ...values }));
     if (!row) throw unauthorized();
     return row.json === null ? null : new RawJson(row.json);
   }

@@ -8,8 +8,12 @@ const SHUTDOWN_GRACE_MS = 10 * SECOND_MS;
 /** After a restart every bridge and open app comes back at once. */
 const BACKLOG = 8192;
 
+export function isEveryAddress(host: string): boolean {
+  return host === '0.0.0.0' || host === '::';
+}
+
 export function localUrl(host: string, port: number): string {
-  if (host === '0.0.0.0' || host === '::') return `http://localhost:${port}`;
+  if (isEveryAddress(host)) return `http://localhost:${port}`;
   return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }
 
