@@ -1,12 +1,25 @@
+import { join } from 'node:path';
 import type { Locator, Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { startStage, type Account, type DoorHandle, type Stage } from '../harness';
+
+/** With `SCREENSHOTS=<folder>`, pictures of each screen and of each failure are kept there. */
+export async function keepPicture(page: Page, name: string) {
+  const folder = process.env.SCREENSHOTS;
+  if (folder) await page.screenshot({ path: join(folder, `${name}.png`) });
+}
 
 /** One demo and one Chromium for the file. The result is filled in before the first test. */
 export function sharedStage(start: () => Promise<Stage> = startStage): Stage {
   const stage = {} as Stage;
   beforeAll(async () => void Object.assign(stage, await start()));
-  afterEach(() => stage.closePages());
+  afterEach(async ({ task }) => {
+    const pages =
+      task.result?.state === 'fail' ? stage.browser.contexts().flatMap((context) => context.pages()) : [];
+    for (const [index, page] of pages.entries())
+      await keepPicture(page, `failed-${task.name.slice(0, 16).replace(/\W+/g, '-')}-${index}`);
+    await stage.closePages();
+  });
   afterAll(() => stage.close());
   return stage;
 }

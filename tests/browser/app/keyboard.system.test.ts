@@ -150,7 +150,7 @@ test('an invitee confirms their address, then declines one pending invite and ac
   for (const { lockId } of [door, shed])
     await owner.api.createMembership({ params: { id: lockId }, body: { inviteEmail: guest.email } });
   const { phone, page, keys } = await open({ as: guest });
-  await keys.press('Send confirmation email');
+  await keys.press('Confirm my address');
   await expectText(page, 'Email sent');
   expect(await button(page, /invited you/).count()).toBe(0);
   await phone.goto(await mailedLink(stage, guest.email, 'confirm'));
@@ -266,10 +266,10 @@ test('a user edits their profile, signs a lost phone out, exports their data and
   await keys.press('Back');
 
   await keys.press(/^Devices/);
-  await keys.hit(button(page, /^I lost this phone: (?!Unknown)/).first(), 'Enter');
+  await keys.press(/^I lost this phone: Phone/);
   await keys.answer('Sign it out');
   await expectText(page, 'was signed out');
-  await lost.page.reload();
+
   await expectText(lost.page, 'You have been signed out.');
   await keys.press('Back');
 

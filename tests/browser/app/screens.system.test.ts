@@ -1,5 +1,5 @@
 import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
+
 import type { Page } from 'playwright-core';
 import { describe, expect, test } from 'vitest';
 import { accessibilityFaults, DESKTOP_SIZE, PHONE_SIZE } from '../harness';
@@ -10,6 +10,7 @@ import {
   expectState,
   expectText,
   field,
+  keepPicture,
   letIn,
   radio,
   sharedStage,
@@ -24,7 +25,6 @@ describe.each([
   ['phone', PHONE_SIZE],
   ['desktop', DESKTOP_SIZE],
 ])('axe finds no serious fault, in light or dark, at %s size', (size, viewport) => {
-  /** `SCREENSHOTS=<folder>` also keeps a picture of each. */
   async function expectSound(page: Page, name: string) {
     visitedPaths.add(new URL(page.url()).pathname.replace(/[\da-f-]{36}/g, ':id'));
     for (const colorScheme of ['light', 'dark'] as const) {
@@ -34,8 +34,7 @@ describe.each([
         colorScheme,
       );
       expect.soft(await accessibilityFaults(page), `${name}, ${colorScheme}`).toEqual([]);
-      const folder = process.env.SCREENSHOTS;
-      if (folder) await page.screenshot({ path: join(folder, `${size}-${colorScheme}-${name}.png`) });
+      await keepPicture(page, `${size}-${colorScheme}-${name}`);
     }
   }
 

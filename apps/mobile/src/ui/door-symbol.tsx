@@ -1,16 +1,15 @@
+import { STATE_LABELS, type LockState } from '@smart-lock/app-core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useColors, type Tone } from './theme';
 import { useReducedMotion } from './use-reduced-motion';
 
-export type DoorState = 'locked' | 'unlocked' | 'jammed' | 'unknown';
-
-export const DOOR_STATES: Record<DoorState, { word: string; tone: Tone }> = {
-  locked: { word: 'Locked', tone: 'accent' },
-  unlocked: { word: 'Unlocked', tone: 'open' },
-  jammed: { word: 'Jammed', tone: 'danger' },
-  unknown: { word: 'Unknown', tone: 'inkSoft' },
+export const DOOR_STATES: Record<LockState, { word: string; tone: Tone }> = {
+  locked: { word: STATE_LABELS.locked, tone: 'accent' },
+  unlocked: { word: STATE_LABELS.unlocked, tone: 'open' },
+  jammed: { word: STATE_LABELS.jammed, tone: 'danger' },
+  unknown: { word: STATE_LABELS.unknown, tone: 'inkSoft' },
 };
 
 /** Two cuts of one drawing. The small one has short walls and heavy lines, so that it reads in a list. */
@@ -30,6 +29,8 @@ const CUTS = {
 };
 type Cut = (typeof CUTS)['large'];
 
+/** In points, whatever the size. */
+const SMALL_LINE = 1.1;
 const AJAR = '-52deg';
 const SWING_MS = 280;
 const MARCH_STEP_MS = 70;
@@ -70,7 +71,7 @@ function Arc({ cut, color, marching }: { cut: Cut; color: string; marching: bool
 }
 
 interface DoorSymbolProps {
-  state: DoorState;
+  state: LockState;
   /** The width in points. */
   size?: number;
   /** A command is under way. */
@@ -82,7 +83,8 @@ export function DoorSymbol({ state, size = 48, busy = false }: DoorSymbolProps):
   const colors = useColors();
   const still = useReducedMotion();
   const rotate = useSwing(state === 'unlocked', still);
-  const cut = size < 100 ? CUTS.small : CUTS.large;
+  const isLarge = size >= 100;
+  const cut = isLarge ? CUTS.large : { ...CUTS.small, line: (SMALL_LINE * CUTS.small.width) / size };
   const { width, height, hinge, leaf, wallY, wall, thick, line, dash } = cut;
   const scale = size / width;
   const frame = { width: size, height: height * scale, viewBox: `0 0 ${width} ${height}` };
@@ -154,7 +156,7 @@ export function DoorSymbol({ state, size = 48, busy = false }: DoorSymbolProps):
             />
           )}
           {state === 'jammed' && <Path d={hatch} stroke={color} strokeWidth={line} />}
-          {cut === CUTS.large && (
+          {isLarge && (
             <Circle
               cx={hinge}
               cy={wallY}

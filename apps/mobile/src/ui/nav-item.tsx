@@ -24,7 +24,7 @@ export function NavItem({ label, href, icon, start, exact }: NavItemProps): Reac
     <Touchable
       aria-label={label}
       {...(isCurrent && { 'aria-current': 'page' })}
-      onPress={() => router.dismissTo(href)}
+      onPress={() => router.navigate(href, { dangerouslySingular: true })}
       style={[styles.item, isCurrent && styles.current]}
     >
       {icon ? <Icon shape={icon} tone={tone} /> : start}

@@ -22,12 +22,15 @@ export interface RowProps {
   href?: Href;
   onPress?: () => unknown;
   disabled?: boolean;
+  /** Shows a chevron, as a row with an `href` does by itself. */
+  opens?: boolean;
   /** Further lines under the detail. */
   children?: ReactNode;
 }
 
 export function Row(props: RowProps): ReactElement {
   const { title, detail, icon, start, value, end, tone, href, onPress, disabled, children } = props;
+  const { opens = href !== undefined } = props;
   const styles = useStyles();
   const content = (
     <>
@@ -44,7 +47,7 @@ export function Row(props: RowProps): ReactElement {
           {value}
         </Text>
       )}
-      {href !== undefined && !end && <Icon shape={ChevronRight} tone="inkSoft" size={18} />}
+      {opens && !end && <Icon shape={ChevronRight} tone="inkSoft" size={18} />}
     </>
   );
   return (

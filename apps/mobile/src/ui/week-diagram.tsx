@@ -1,4 +1,5 @@
-import { DAY_MINUTES, partsOnDay, type WeeklyWindow } from '@smart-lock/access';
+import { allowedIntervals, ALWAYS, type Interval, type WeeklyWindow } from '@smart-lock/access';
+import { DAY_MS, HOUR_MS } from '@smart-lock/protocol';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Inline } from './layout';
@@ -9,7 +10,18 @@ import { WEEK } from './week';
 const MARKED_HOURS = [0, 6, 12, 18, 24];
 const LABEL_WIDTH = 40;
 
-const share = (minutes: number): `${number}%` => `${(minutes / DAY_MINUTES) * 100}%`;
+const A_SUNDAY = Date.UTC(2023, 0, 1);
+
+const share = (ms: number): `${number}%` => `${(ms / DAY_MS) * 100}%`;
+
+/** From that day's midnight, with what runs over from the night before. */
+function stretchesOn(weekday: number, windows: WeeklyWindow[]): Interval[] {
+  if (windows.length === 0) return [];
+  const midnight = A_SUNDAY + weekday * DAY_MS;
+  return allowedIntervals([{ ...ALWAYS, windows }], 'UTC', { start: midnight, end: midnight + DAY_MS }).map(
+    ({ start, end }) => ({ start: start - midnight, end: end - midnight }),
+  );
+}
 
 /** A week with each window drawn as a dimension line. Put the same in words beside it. */
 export function WeekDiagram({ windows }: { windows: readonly WeeklyWindow[] }): ReactElement {
@@ -23,15 +35,13 @@ export function WeekDiagram({ windows }: { windows: readonly WeeklyWindow[] }): 
           </Text>
           <View style={styles.track}>
             {MARKED_HOURS.map((hour) => (
-              <View key={hour} style={[styles.hourLine, { left: share(hour * 60) }]} />
+              <View key={hour} style={[styles.hourLine, { left: share(hour * HOUR_MS) }]} />
             ))}
-            {windows
-              .flatMap((window) => partsOnDay(window, weekday))
-              .map(({ start, end }, index) => (
-                <View key={index} style={[styles.span, { left: share(start), width: share(end - start) }]}>
-                  <View style={styles.line} />
-                </View>
-              ))}
+            {stretchesOn(weekday, [...windows]).map(({ start, end }, index) => (
+              <View key={index} style={[styles.span, { left: share(start), width: share(end - start) }]}>
+                <View style={styles.line} />
+              </View>
+            ))}
           </View>
         </Inline>
       ))}

@@ -93,6 +93,7 @@ export function NearbyDevices({ kind, onPick }: NearbyDevicesProps): ReactElemen
               )
             }
             value={nearnessOf(device.rssi)}
+            opens
             onPress={() => onPick(device)}
           >
             <Text variant="mono">{device.hardwareId}</Text>

@@ -8,6 +8,6 @@ export function SignedOutOnly({ children }: { children: ReactNode }): ReactEleme
   const { next, params } = useJourney();
   const isSignedIn = usePhone((state) => state.user !== null);
   const hasServer = usePhone((state) => state.serverUrl !== '');
-  if (isSignedIn) return <Redirect href={next} withAnchor />;
+  if (isSignedIn) return <Redirect href={next} />;
   return hasServer ? <>{children}</> : <Redirect href={{ pathname: '/server', params }} />;
 }

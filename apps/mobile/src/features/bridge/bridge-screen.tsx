@@ -1,15 +1,16 @@
 import { can } from '@smart-lock/access';
 import type { Lock } from '@smart-lock/api';
+import { plural } from '@smart-lock/app-core';
 import Link from 'lucide-react-native/icons/link';
 import Router from 'lucide-react-native/icons/router';
 import Terminal from 'lucide-react-native/icons/terminal';
 import { useState, type ReactElement } from 'react';
 import { useAction } from '../../lib/queries';
 import { useNow, usePhone } from '../../lib/use-phone';
-import { counted } from '../../lib/words';
 import { phone } from '../../platform/phone';
 import { Banner, Button, Column, confirm, OfflineTag, Row, Screen, Section, Text } from '../../ui';
 import { withLock, type LockScreenProps } from '../locks/with-lock';
+import { NotificationsOffBanner } from '../profile/notifications-off-banner';
 import { NeedsInternet } from '../shell/needs-internet';
 import { BridgeDrawing, describeLastSeen } from './bridge-status';
 import { LinkCodeSheet } from './link-code-sheet';
@@ -54,7 +55,7 @@ function OtherWays({ lock }: { lock: Lock }): ReactElement {
           key={id}
           icon={Link}
           title="Use a bridge that you already have"
-          detail={`${hardwareId} · serves ${counted(lockIds.length, 'lock')}. It must be in Bluetooth range of this one.`}
+          detail={`${hardwareId} · serves ${plural(lockIds.length, 'lock')}. It must be in Bluetooth range of this one.`}
           disabled={attach.isPending}
           onPress={() => attach.mutate(id)}
         />
@@ -63,6 +64,7 @@ function OtherWays({ lock }: { lock: Lock }): ReactElement {
         icon={Terminal}
         title="Link with a code"
         detail="For a bridge that is already on your network."
+        opens
         onPress={() => setLinking(true)}
       />
       {isLinking && <LinkCodeSheet lockId={lock.id} onClose={() => setLinking(false)} />}
@@ -120,6 +122,7 @@ function BridgeOfLock({ view: { lock } }: LockScreenProps): ReactElement {
           </Text>
         </Column>
       )}
+      {lock.bridge && <NotificationsOffBanner />}
       {lock.driver !== null && (
         <Banner message="This lock is from another maker. It needs its bridge online, and has no auto-unlock." />
       )}

@@ -1,10 +1,11 @@
 import { can, MAX_OFFLINE_DAYS } from '@smart-lock/access';
 import { AUTO_RELOCK_MAX_SEC, lockChanges, type Lock, type LockChanges } from '@smart-lock/api';
+import { plural } from '@smart-lock/app-core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { changesOf } from '../../lib/changes-of';
 import { usePhone } from '../../lib/use-phone';
-import { counted, TYPE_NAMES } from '../../lib/words';
+import { TYPE_NAMES } from '../../lib/words';
 import { phone } from '../../platform/phone';
 import {
   Row,
@@ -73,7 +74,7 @@ function SettingsFields({ lock, form }: { lock: Lock; form: Form<LockChanges> })
           max={MAX_OFFLINE_DAYS}
           step={1}
           value={offlineAccessDays}
-          format={(days) => counted(days, 'day')}
+          format={(days) => plural(days, 'day')}
           hint="How long you and admins without set hours can get in with no internet. A lost phone's key can last as long, until the lock hears of it."
           onChange={(days) => form.setValue('offlineAccessDays', days, EDITED)}
         />

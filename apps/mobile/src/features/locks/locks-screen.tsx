@@ -10,6 +10,7 @@ import { Button, EmptyState, ErrorState, IconButton, Loading, OfflineTag, Screen
 import { LockList } from './lock-list';
 import { LowBatteryBanner } from './low-battery-banner';
 import { ConfirmAddressOffer, PendingInvites } from './pending-invites';
+import { RestoreBanner } from './restore-banner';
 
 const refresh = (): Promise<boolean> => phone.locks.refresh();
 
@@ -52,6 +53,7 @@ export function LocksScreen(): ReactElement {
       {views.map((view) => (
         <LowBatteryBanner key={view.lock.id} view={view} />
       ))}
+      <RestoreBanner />
       <PendingInvites />
       {views.length > 0 ? (
         <LockList views={views} />

@@ -1,5 +1,6 @@
 import type { Lock } from '@smart-lock/api';
-import type { LockAction } from '@smart-lock/app-core';
+import { STATE_LABELS, type LockAction } from '@smart-lock/app-core';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { feel } from '../../lib/haptics';
 import { phone } from '../../platform/phone';
 import { confirm } from '../../ui';
@@ -9,8 +10,14 @@ type Named = Pick<Lock, 'id' | 'name'>;
 export async function operate(lock: Named, action: LockAction, confirmed = false): Promise<void> {
   feel('tap');
   const outcome = await phone.locks.operate(lock.id, action, { confirmed });
-  if (outcome.kind === 'needs_confirmation') await askToUnlock(lock);
-  else feel(outcome.kind === 'done' ? 'success' : 'failure');
+  if (outcome.kind === 'needs_confirmation') return askToUnlock(lock);
+  feel(outcome.kind === 'done' ? 'success' : 'failure');
+  // Android and browsers read the screen's live regions. iOS has none.
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibility(
+      outcome.kind === 'done' ? STATE_LABELS[outcome.state] : outcome.message,
+    );
+  }
 }
 
 export async function askToUnlock(lock: Named): Promise<void> {

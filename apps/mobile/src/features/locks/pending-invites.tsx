@@ -6,7 +6,7 @@ import { useAction } from '../../lib/queries';
 import { usePhone } from '../../lib/use-phone';
 import { useServerInfo } from '../../lib/use-server-info';
 import { phone } from '../../platform/phone';
-import { Banner, Row, Section } from '../../ui';
+import { Banner, Button, Row, Section } from '../../ui';
 
 export function PendingInvites(): ReactElement | null {
   const invites = usePhone((state) => state.invites);
@@ -41,11 +41,20 @@ export function ConfirmAddressOffer(): ReactElement | null {
       <Banner tone="good" message="Email sent" detail={`Open the link that we sent to ${user.email}.`} />
     );
   return (
-    <Banner
+    <Row
       icon={Mail}
-      message="Expecting an invite?"
-      detail={`Open its link, or confirm ${user.email} to see your invites here.`}
-      action={{ label: 'Send confirmation email', busy: send.isPending, onPress: send.mutate }}
+      title="Expecting an invite?"
+      detail="Confirm your email address to see it on Locks."
+      end={
+        <Button
+          kind="quiet"
+          size="compact"
+          label="Confirm"
+          spokenLabel="Confirm my address"
+          busy={send.isPending}
+          onPress={send.mutate}
+        />
+      }
     />
   );
 }

@@ -1,11 +1,10 @@
 import type { NotificationPreferences } from '@smart-lock/api';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { queryClient } from '../../lib/queries';
-import { usePhone } from '../../lib/use-phone';
 import { phone } from '../../platform/phone';
-import { Banner, Loaded, Screen, Section, Segmented, Switch, toastError } from '../../ui';
+import { Loaded, Screen, Section, Segmented, Switch, toastError } from '../../ui';
+import { NotificationsOffBanner } from './notifications-off-banner';
 
 const queryKey = ['notification-preferences'];
 
@@ -23,18 +22,6 @@ const ALERTS = [
   { name: 'doorAlerts', label: 'Door held or forced open', detail: 'For doors with a sensor.' },
   { name: 'invites', label: 'Invites' },
 ] as const;
-
-function PermissionBanner(): ReactElement | null {
-  const permission = usePhone((state) => state.notificationPermission);
-  if (permission === 'granted') return null;
-  const action =
-    permission === 'denied'
-      ? { label: 'Open settings', onPress: () => phone.permissions.openSettings() }
-      : { label: 'Allow notifications', onPress: () => phone.permissions.requestNotifications() };
-  return (
-    <Banner tone="open" icon={BellOff} message="Notifications are off on this device." action={action} />
-  );
-}
 
 export function NotificationsScreen(): ReactElement {
   const preferences = useQuery({
@@ -57,7 +44,7 @@ export function NotificationsScreen(): ReactElement {
   });
   return (
     <Screen title="Notifications" caption="Profile" back="/profile">
-      <PermissionBanner />
+      <NotificationsOffBanner />
       <Loaded query={preferences}>
         {(chosen) => (
           <>

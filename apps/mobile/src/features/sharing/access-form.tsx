@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { phone } from '../../platform/phone';
-import { Section, Segmented, SwitchField, useSchemaForm, type Form } from '../../ui';
+import { Section, Segmented, useSchemaForm, type Form } from '../../ui';
+import { PermissionFields } from './permission-fields';
 import { problemWith, ScheduleFields } from './schedule-fields';
 
 const accessSchema = z.object({ inviteEmail: emailAddress, ...membershipChanges.required().shape });
@@ -56,26 +57,7 @@ export function AccessFields({ lock, form }: { lock: Lock; form: Form<AccessValu
           }}
         />
       </Section>
-      <Section title="Also allow" gap="none">
-        <SwitchField
-          form={form}
-          name="proximityAllowed"
-          label="Proximity unlock"
-          detail="Sense may open the door as they arrive."
-        />
-        <SwitchField
-          form={form}
-          name="widgetAllowed"
-          label="Widget"
-          detail="One tap from their home screen."
-        />
-        <SwitchField
-          form={form}
-          name="remoteAllowed"
-          label="Remote control"
-          detail="From anywhere, through a bridge."
-        />
-      </Section>
+      <PermissionFields form={form} />
     </>
   );
 }
