@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { create } from 'zustand';
 import { Button } from './button';
 import { Overlay } from './overlay';
@@ -15,10 +15,9 @@ export interface Question {
 
 interface Asking {
   question?: Question & { answer: (agreed: boolean) => void };
-  hosts: string[];
 }
 
-const useAsking = create<Asking>(() => ({ hosts: [] }));
+const useAsking = create<Asking>(() => ({}));
 
 /** Asks in a dialog, on every platform, and resolves with whether the user agreed. */
 export function confirm(question: Question): Promise<boolean> {
@@ -32,14 +31,8 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-/** The root and each sheet hold one, and the newest asks: iOS shows a modal only from the topmost one. */
-export function ConfirmHost(): ReactElement | null {
-  const id = useId();
-  const question = useAsking((asking) => (asking.hosts.at(-1) === id ? asking.question : undefined));
-  useEffect(() => {
-    useAsking.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () => useAsking.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-  }, [id]);
+export function ConfirmDialog(): ReactElement | null {
+  const { question } = useAsking();
   if (!question) return null;
   const { title, message, action, cancel = 'Cancel', danger, answer } = question;
   return (

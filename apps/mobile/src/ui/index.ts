@@ -10,6 +10,7 @@ export * from './form';
 export * from './icon';
 export * from './layout';
 export * from './nav-item';
+export * from './notices';
 export * from './page';
 export * from './pickers';
 export * from './qr-code';

@@ -16,7 +16,13 @@ export interface OverlayProps {
 }
 
 /** Stands on the bottom edge of a phone, and in the middle of a wide screen. It is open while mounted. */
-export function Overlay({ title, onClose, footer, children }: OverlayProps): ReactElement {
+export function Overlay({
+  title,
+  onClose,
+  footer,
+  above,
+  children,
+}: OverlayProps & { above?: ReactNode }): ReactElement {
   const styles = useStyles();
   const wide = useWide();
   const insets = useSafeAreaInsets();
@@ -49,6 +55,7 @@ export function Overlay({ title, onClose, footer, children }: OverlayProps): Rea
           )}
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        {above}
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
-import { ConfirmHost } from './confirm';
+import { Notices } from './notices';
 import { Overlay, type OverlayProps } from './overlay';
 
 /** A dialog that is open while it is mounted: `{editing && <Sheet …/>}`. */
-export function Sheet({ children, ...props }: OverlayProps): ReactElement {
-  return (
-    <Overlay {...props}>
-      {children}
-      <ConfirmHost />
-    </Overlay>
-  );
+export function Sheet(props: OverlayProps): ReactElement {
+  return <Overlay {...props} above={<Notices />} />;
 }

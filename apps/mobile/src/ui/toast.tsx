@@ -1,7 +1,7 @@
 import { messageOf } from '@smart-lock/app-core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -11,28 +11,35 @@ import { FORM_WIDTH, makeStyles, RADIUS, space } from './theme';
 
 const SHOWN_MS = { done: 3500, failed: 8000 };
 
-const useToast = create<{ note?: { message: string; kind: keyof typeof SHOWN_MS } }>(() => ({}));
+interface Note {
+  message: string;
+  kind: keyof typeof SHOWN_MS;
+}
+
+const useToast = create<{ note?: Note }>(() => ({}));
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function show(note: Note): void {
+  useToast.setState({ note });
+  AccessibilityInfo.announceForAccessibility(note.message);
+  clearTimeout(timer);
+  timer = setTimeout(() => useToast.setState({ note: undefined }), SHOWN_MS[note.kind]);
+}
 
 /** Says for a moment that something worked. */
 export function toast(message: string): void {
-  useToast.setState({ note: { message, kind: 'done' } });
+  show({ message, kind: 'done' });
 }
 
 /** Shows the failure of an action that has no form to show it in. */
 export function toastError(error: unknown): void {
-  useToast.setState({ note: { message: messageOf(error), kind: 'failed' } });
+  show({ message: messageOf(error), kind: 'failed' });
 }
 
-export function ToastHost(): ReactElement {
+export function Toast(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { note } = useToast();
-  useEffect(() => {
-    if (!note) return undefined;
-    AccessibilityInfo.announceForAccessibility(note.message);
-    const timer = setTimeout(() => useToast.setState({ note: undefined }), SHOWN_MS[note.kind]);
-    return () => clearTimeout(timer);
-  }, [note]);
   return (
     <View role="status" style={[styles.host, { top: top + space.sm }]}>
       {note && (
@@ -50,6 +57,7 @@ export function ToastHost(): ReactElement {
 const useStyles = makeStyles((colors) => ({
   host: {
     position: 'absolute',
+    zIndex: 2,
     left: space.huge,
     right: space.huge,
     alignItems: 'center',

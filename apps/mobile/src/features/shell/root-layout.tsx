@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { queryClient } from '../../lib/queries';
 import { usePhone } from '../../lib/use-phone';
-import { ConfirmHost, PageChrome, ToastHost, useAppFonts, useColors, useScheme, useWide } from '../../ui';
+import { Notices, PageChrome, useAppFonts, useColors, useScheme, useWide } from '../../ui';
 import { Sidebar } from './sidebar';
 
 void SplashScreen.preventAutoHideAsync();
@@ -29,8 +29,7 @@ export function RootLayout(): ReactElement | null {
             <Stack screenOptions={{ headerShown: false }} />
           </View>
         </View>
-        <ConfirmHost />
-        <ToastHost />
+        <Notices />
       </ThemeProvider>
     </QueryClientProvider>
   );
