@@ -98,7 +98,7 @@ const useStyles = makeStyles((colors) => ({
   regular: { minHeight: 52, paddingHorizontal: space.xl },
   door: { minHeight: 72, paddingHorizontal: space.lg, gap: space.md },
   primary: { backgroundColor: colors.accent, borderColor: colors.accent },
-  primaryActive: { backgroundColor: colors.ink, borderColor: colors.ink },
+  primaryActive: { opacity: 0.9 },
   secondary: { borderColor: colors.outline },
   quiet: { borderColor: 'transparent' },
   danger: { borderColor: colors.danger },

@@ -25,7 +25,7 @@ const CUTS = {
     line: 1.5,
     dash: 6,
   },
-  small: { width: 48, height: 44, hinge: 8, leaf: 32, wallY: 37, wall: 10, thick: 6, line: 1.25, dash: 2.5 },
+  small: { width: 48, height: 36, hinge: 10, leaf: 28, wallY: 30, wall: 10, thick: 5, line: 1.1, dash: 2.5 },
 };
 type Cut = (typeof CUTS)['large'];
 
@@ -98,7 +98,7 @@ export function DoorSymbol({ state, size = 48, busy = false }: DoorSymbolProps):
   const stub = { y: wallY - wall / 2, width: hinge - line, height: wall, ...wallLook };
   const boltThick = thick * 0.6;
   const boltLength = leaf * 0.36;
-  const throwLength = Math.min(hinge * 0.6, boltLength / 2);
+  const throwLength = Math.min(hinge * 0.4, boltLength / 2);
   const boltEnd =
     jamb + { locked: throwLength, jammed: throwLength * 0.3, unlocked: -thick, unknown: 0 }[state];
   const hatch = [0.15, 0.4, 0.65]
@@ -121,7 +121,7 @@ export function DoorSymbol({ state, size = 48, busy = false }: DoorSymbolProps):
           <Rect
             x={jamb - line}
             y={wallY - thick / 2}
-            width={throwLength + line * 3}
+            width={throwLength + line * (isLarge ? 3 : 2)}
             height={thick}
             fill={colors.ground}
           />

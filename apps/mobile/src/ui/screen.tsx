@@ -22,7 +22,7 @@ export interface ScreenProps {
   back?: Href;
   /** Small buttons and tags at the far end of the header. */
   actions?: ReactNode;
-  /** The main action. It is held at the bottom of a phone, and follows the content on a wide screen. */
+  /** The main action. It is always in view: at the bottom of a phone, and just under the content on a wide screen. */
   footer?: ReactNode;
   width?: keyof typeof WIDTHS;
   /** Off for a screen that brings its own list. */
@@ -58,7 +58,7 @@ function Header({ title, caption, back, actions, onRefresh }: ScreenProps): Reac
   const heading = usePageTitle(title);
   return (
     <View style={styles.header}>
-      <Inline style={styles.bar}>
+      <Inline gap="xs" style={styles.bar}>
         {back !== undefined && (
           <View style={styles.back}>
             <IconButton label="Back" icon={ArrowLeft} onPress={() => goBack(back)} />
@@ -100,7 +100,7 @@ export function Screen(props: ScreenProps): ReactElement {
     { maxWidth: WIDTHS[width] + 2 * gutter, paddingHorizontal: gutter },
     !wide && styles.centered,
   ];
-  const isFooterHeld = !!footer && !(wide && scroll);
+
   return (
     <KeyboardAvoidingView
       role="main"
@@ -119,27 +119,30 @@ export function Screen(props: ScreenProps): ReactElement {
       </View>
       {scroll ? (
         <ScrollView
+          style={wide && !!footer && styles.fitted}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...pull} tintColor={colors.accent} />}
           contentContainerStyle={[
             column,
             styles.body,
-            !isFooterHeld && { paddingBottom: insets.bottom + space.xxl },
+            !footer && { paddingBottom: insets.bottom + space.xxl },
           ]}
         >
           {children}
-          {!!footer && !isFooterHeld && (
-            <Column gap="sm" style={width === 'full' && styles.wideFooter}>
-              {footer}
-            </Column>
-          )}
         </ScrollView>
       ) : (
         <View style={[column, styles.fill]}>{children}</View>
       )}
-      {isFooterHeld && (
-        <View style={styles.footer}>
-          <Column gap="sm" style={[column, { paddingBottom: Math.max(insets.bottom, space.lg) }]}>
+      {!!footer && (
+        <View style={wide ? styles.wideFooter : styles.footer}>
+          <Column
+            gap="sm"
+            style={[
+              column,
+              { paddingBottom: Math.max(insets.bottom, wide ? space.xl : space.lg) },
+              wide && width === 'full' && styles.short,
+            ]}
+          >
             {footer}
           </Column>
         </View>
@@ -154,10 +157,12 @@ const useStyles = makeStyles((colors) => ({
   centered: { alignSelf: 'center' },
   header: { paddingBottom: space.md },
   bar: { minHeight: TARGET },
-  back: { marginLeft: -space.md, marginRight: -space.xs },
-  rule: { flex: 1, minWidth: space.sm, height: 1, marginLeft: space.xs, backgroundColor: colors.rule },
+  back: { marginLeft: -space.md },
+  rule: { flex: 1, minWidth: space.sm, height: 1, marginLeft: space.sm, backgroundColor: colors.rule },
   body: { flexGrow: 1, gap: space.xl, paddingTop: space.xs, paddingBottom: space.xl },
   fill: { flex: 1, gap: space.md },
   footer: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.rule },
-  wideFooter: { maxWidth: 320 },
+  wideFooter: { paddingTop: space.md },
+  short: { maxWidth: 320 + 2 * space.huge },
+  fitted: { flexGrow: 0 },
 }));

@@ -18,6 +18,14 @@ export function SliderTrack({
     element?.addEventListener('change', commit);
     return () => element?.removeEventListener('change', commit);
   }, [onCommit]);
+  const stroke = (color: string, place: string): string => `linear-gradient(${color} 0 0) ${place} no-repeat`;
+  const share = (range.value - range.min) / (range.max - range.min);
+  const dimensionLine = [
+    stroke(colors.accent, `left / ${share * 100}% 2px`),
+    stroke(colors.accent, 'left / 2px 12px'),
+    stroke(colors.outline, 'left / 100% 1px'),
+    stroke(colors.outline, 'right / 1px 12px'),
+  ].join();
   return (
     <input
       {...range}
@@ -26,7 +34,7 @@ export function SliderTrack({
       aria-label={label}
       aria-valuetext={valueText}
       onChange={({ target }) => onChange(target.valueAsNumber)}
-      style={{ height: TARGET, margin: 0, accentColor: colors.accent }}
+      style={{ height: TARGET, margin: 0, appearance: 'none', cursor: 'pointer', background: dimensionLine }}
     />
   );
 }

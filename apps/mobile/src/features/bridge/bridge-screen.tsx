@@ -97,7 +97,7 @@ function OwnerAction({ lock }: { lock: Lock }): ReactElement {
   );
 }
 
-function BridgeOfLock({ view: { lock } }: LockScreenProps): ReactElement {
+function BridgeOfLock({ view: { lock, state } }: LockScreenProps): ReactElement {
   const online = usePhone((state) => state.online);
   const isOwner = can(lock.role, 'manageBridge');
   return (
@@ -110,7 +110,7 @@ function BridgeOfLock({ view: { lock } }: LockScreenProps): ReactElement {
       footer={isOwner && <OwnerAction lock={lock} />}
     >
       <NeedsInternet what="reach the bridge" />
-      <BridgeDrawing online={lock.bridge?.online ?? false} />
+      <BridgeDrawing state={state} online={lock.bridge?.online ?? false} />
       {lock.bridge ? (
         <Status bridge={lock.bridge} />
       ) : (

@@ -1,5 +1,5 @@
 import type { Lock } from '@smart-lock/api';
-import { describeAge } from '@smart-lock/app-core';
+import { describeAge, type LockState } from '@smart-lock/app-core';
 import Router from 'lucide-react-native/icons/router';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
@@ -30,7 +30,7 @@ function Wire({ live }: { live: boolean }): ReactElement {
 }
 
 /** Phone, bridge and door, joined by solid lines while the bridge is online. */
-export function BridgeDrawing({ online }: { online: boolean }): ReactElement {
+export function BridgeDrawing({ online, state }: { online: boolean; state: LockState }): ReactElement {
   return (
     <Drawing style={{ minHeight: 170 }}>
       <Inline gap="md" style={{ width: '100%', maxWidth: 380 }}>
@@ -38,7 +38,7 @@ export function BridgeDrawing({ online }: { online: boolean }): ReactElement {
         <Wire live={online} />
         <Icon shape={Router} size={56} tone={online ? 'good' : 'inkSoft'} />
         <Wire live={online} />
-        <DoorSymbol state={online ? 'locked' : 'unknown'} />
+        <DoorSymbol state={state} />
       </Inline>
     </Drawing>
   );

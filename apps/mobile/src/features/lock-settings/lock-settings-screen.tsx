@@ -40,7 +40,7 @@ function describeSeconds(seconds: number): string {
 const RELOCK_WORDS = {
   bolt: {
     off: 'Off',
-    hint: 'The lock closes itself this long after an unlock. With a door sensor, it waits for the door to shut.',
+    hint: 'The door locks itself this long after an unlock. With a door sensor, it waits for the door to shut.',
   },
   access: {
     off: 'Standard',

@@ -35,7 +35,7 @@ function DoorState({ view }: { view: LockView }): ReactElement {
   const { width, height } = useWindowDimensions();
   const { word, tone } = DOOR_STATES[view.state];
   return (
-    <Column gap="md" style={styles.door}>
+    <Column gap="md" style={styles.grow}>
       <Drawing style={styles.paper}>
         <DoorSymbol
           state={view.state}
@@ -43,19 +43,21 @@ function DoorState({ view }: { view: LockView }): ReactElement {
           busy={view.pending !== null}
         />
       </Drawing>
-      <Inline align="flex-end" justify="space-between" wrap>
-        <Column gap="none">
+      <Column gap="none">
+        <Inline justify="space-between" wrap>
           <Text variant="state" tone={tone} role="status" aria-live="polite" testID="lock-state">
             {word}
           </Text>
-          <Text variant="mono">{ageOfState(view, now)}</Text>
-        </Column>
-        <Column gap="xs" align="flex-end">
           {view.lock.doorOpen && <Tag label="Door open" tone="open" />}
+        </Inline>
+        <Inline gap="md" wrap style={styles.facts}>
+          <Text variant="mono" style={styles.grow}>
+            {ageOfState(view, now)}
+          </Text>
           <BatteryFact view={view} now={now} />
           <PathFact view={view} />
-        </Column>
-      </Inline>
+        </Inline>
+      </Column>
     </Column>
   );
 }
@@ -161,9 +163,10 @@ function LockDetail({ view }: LockScreenProps): ReactElement {
 export const LockDetailScreen = withLock(LockDetail);
 
 const styles = StyleSheet.create({
-  door: { flexGrow: 1 },
+  grow: { flexGrow: 1 },
+  facts: { rowGap: 0 },
   paper: { flexGrow: 1, paddingVertical: space.xl },
   age: { flexShrink: 0 },
-  main: { flex: 3 },
+  main: { flex: 3, minHeight: 560 },
   aside: { flex: 2 },
 });

@@ -35,7 +35,7 @@ function LockRow({ view, now }: { view: LockView; now: number }): ReactElement {
   const { id, name, type, role } = view.lock;
   return (
     <Touchable href={`/locks/${id}`} style={styles.row}>
-      <DoorSymbol state={view.state} size={64} busy={view.pending !== null} />
+      <DoorSymbol state={view.state} size={72} busy={view.pending !== null} />
       <Column gap="xs" grow>
         <View>
           <Text variant="heading" numberOfLines={2}>
@@ -91,7 +91,7 @@ const useStyles = makeStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xl,
+    gap: space.lg,
     paddingVertical: space.lg,
     borderBottomWidth: 1,
     borderColor: colors.rule,

@@ -44,7 +44,7 @@ export function ConfirmAddressOffer(): ReactElement | null {
     <Row
       icon={Mail}
       title="Expecting an invite?"
-      detail="Confirm your email address to see it on Locks."
+      detail="Confirm your email address to see it in the app."
       end={
         <Button
           kind="quiet"

@@ -10,6 +10,8 @@ import {
   Banner,
   Button,
   Column,
+  Icon,
+  Inline,
   messageOf,
   RadioList,
   Row,
@@ -126,7 +128,10 @@ function Sense({ view: { lock } }: LockScreenProps): ReactElement | null {
           onChange={setMode.mutate}
         />
       </Section>
-      <Banner icon={BatteryMedium} message="Battery" detail={MESSAGES.senseBattery} />
+      <Inline gap="md">
+        <Icon shape={BatteryMedium} tone="inkSoft" />
+        <Text variant="small">{MESSAGES.senseBattery}</Text>
+      </Inline>
       <Section
         title="Home"
         end={<Tag label={calibrated ? 'Set' : 'Not set'} tone={calibrated ? 'good' : 'open'} />}
