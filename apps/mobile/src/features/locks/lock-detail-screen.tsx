@@ -2,7 +2,7 @@ import { describeSchedule } from '@smart-lock/access';
 import type { Lock } from '@smart-lock/api';
 import { describeAge, describeEvent, type LockView } from '@smart-lock/app-core';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNow, usePhone } from '../../lib/use-phone';
 import { cityOf, ROLE_NAMES, TYPE_NAMES } from '../../lib/words';
@@ -116,11 +116,14 @@ function LockDetail({ view }: LockScreenProps): ReactElement {
   const online = usePhone((state) => state.online);
   const asked = useLocalSearchParams<{ confirm?: string }>().confirm;
   useFocusEffect(useCallback(() => phone.locks.open(id), [id]));
-  useEffect(() => {
-    if (asked !== 'unlock') return;
-    router.setParams({ confirm: undefined });
-    void askToUnlock({ id, name });
-  }, [asked, id, name]);
+  useFocusEffect(
+    useCallback(() => {
+      if (asked !== 'unlock') return;
+      // The request leaves the address, so that a reload or a step back does not ask again.
+      router.replace(`/locks/${id}`);
+      void askToUnlock({ id, name });
+    }, [asked, id, name]),
+  );
 
   const control = <LockControl view={view} />;
   const details = (
