@@ -61,6 +61,16 @@ describe('a tap', () => {
     expect(owner.radio.openLinks).toBe(0);
   });
 
+  test('Lock Detail can open while a sync has the link', async () => {
+    const { owner, lockId } = await world.addHome();
+    await owner.tap(lockId, 'unlock');
+    await world.advance(100);
+    expect(owner.radio.openLinks).toBe(1);
+
+    owner.app.locks.open(lockId);
+    expect(await owner.tap(lockId, 'lock')).toMatchObject({ kind: 'done' });
+  });
+
   test('the control stays enabled while searching and for ten minutes after the lock was heard', async () => {
     const { owner, door, lockId } = await world.addHome();
     owner.standAt(60, -93);

@@ -5,7 +5,7 @@ import type { Visits } from './visits';
 
 /** Keeps a link to the selected lock whenever it is in range, until cancelled. */
 export function holdSelectedLock(core: Core, nearby: Nearby, visits: Visits): Cancel {
-  let held: { lockId: string; release: Cancel } | undefined;
+  let held: { lockId: string; release?: Cancel } | undefined;
 
   function hold(lockId: string, hardwareId: string): Cancel {
     return core.lockClient.hold(hardwareId, {
@@ -22,9 +22,11 @@ export function holdSelectedLock(core: Core, nearby: Nearby, visits: Visits): Ca
     if (lockId === (held?.lockId ?? null)) return;
     const previous = held;
     const lock = lockId ? core.findLock(lockId) : undefined;
-    held = lock && { lockId: lock.id, release: hold(lock.id, lock.hardwareId) };
+    // Noted first: a link that is open already reports so at once, which changes the store and leads back here.
+    const next: typeof held = (held = lock && { lockId: lock.id });
+    if (lock && next) next.release = hold(lock.id, lock.hardwareId);
     if (!previous) return;
-    previous.release();
+    previous.release?.();
     nearby.setLinked(previous.lockId, false);
   }
 
