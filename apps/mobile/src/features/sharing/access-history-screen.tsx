@@ -31,7 +31,7 @@ function AccessHistory({ view: { lock } }: LockScreenProps): ReactElement {
               detail="Invites, changes to access and refusals at the door will show here."
             />
           ) : (
-            <Column gap="none">
+            <Column gap="none" role="region" aria-label="Entries" tabIndex={0}>
               {entries.map(({ id, summary, actorName, occurredAt }) => (
                 <Row key={id} title={summary}>
                   <Text variant="mono">

@@ -7,6 +7,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { scheme } from '../../../identifiers.json';
+import { refreshQueries } from '../../lib/queries';
 import { usePhone } from '../../lib/use-phone';
 import { hostOf } from '../../lib/words';
 import { phone } from '../../platform/phone';
@@ -39,6 +40,7 @@ function Answer({ invite, code }: InviteProps): ReactElement {
       accepts ? phone.locks.acceptInvite(invite.id, code) : phone.locks.declineInvite(invite.id, code),
     onSuccess: (_, accepts) => {
       toast(accepts ? 'Invite accepted' : 'Invite declined');
+      void refreshQueries();
       router.dismissTo(accepts && invite.lockId !== null ? `/locks/${invite.lockId}` : '/');
     },
   });

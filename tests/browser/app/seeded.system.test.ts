@@ -1,12 +1,12 @@
 import { queryOnce, startPostgres, type TestPostgres } from '@smart-lock/server/testing';
 import { afterAll, expect, test } from 'vitest';
 import { startStage } from '../harness';
-import { events, expectText, sharedStage } from './app';
+import { button, events, expectNoText, expectText, sharedStage } from './app';
 
 const EVENTS = 10_000;
 const MOST_ROWS = 60;
 
-// On a Postgres server, so that years of history can be written straight into the table.
+// On a Postgres server, so that states which take long to reach can be written straight into its tables.
 let postgres: TestPostgres;
 afterAll(() => postgres.stop());
 const stage = sharedStage(async () => {
@@ -48,4 +48,19 @@ test('10,000 events scroll to the end in pages of 50, with a bounded number of r
   expect(cursors.size).toBe(EVENTS / 50);
   expect(mostMounted).toBeGreaterThan(10);
   expect(mostMounted).toBeLessThanOrEqual(MOST_ROWS);
+});
+
+test('after a restore from backup, an owner is asked to review access until they say that they have', async () => {
+  const owner = await stage.signUp();
+  await queryOnce(
+    postgres.url,
+    `update users set review_access_since = '2027-01-02T03:04:00Z' where id = '${owner.user.id}'`,
+  );
+  const { page } = await stage.openPhone({ as: owner });
+  await expectText(page, 'This server was restored from a backup of 2 Jan 2027 at 03:04.');
+
+  await button(page, "I've reviewed them").click();
+
+  await expectNoText(page, 'restored from a backup');
+  expect((await owner.api.getProfile()).reviewAccessSince).toBeFalsy();
 });
