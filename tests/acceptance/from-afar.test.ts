@@ -148,6 +148,20 @@ describe('live state and pushes', () => {
     ]);
   });
 
+  test('a reading taken offline with a fast clock does not hide later reports', async () => {
+    const { owner, door, lockId } = await homeWithBridge();
+    owner.device.setOnline(false);
+    owner.clock.skewMs = DAY_MS;
+    await owner.tap(lockId, 'unlock');
+    owner.goAway();
+    owner.device.setOnline(true);
+    await world.advance(5 * SECOND_MS);
+
+    door.turnKey('lock');
+    await world.advance(5 * SECOND_MS);
+    expect(owner.view(lockId).state).toBe('locked');
+  });
+
   test('each push names the right person, updates the widget and opens its lock', async () => {
     const { owner, lockId } = await awayFromHome();
     const { guest: grace } = await world.addGuest(owner, lockId);

@@ -110,6 +110,7 @@ export class Operator {
       problem: 'message' in outcome ? outcome.message : undefined,
       ...(unanswered && !readSinceTap && { reading: { state: 'unknown', at: tappedAt } }),
     });
+    if (unanswered) this.parts.visits.forget(lock.hardwareId);
     if ('message' in outcome) {
       const data = { lock: hashId(lockId), action, source, outcome: outcome.kind };
       core.telemetry.breadcrumb({ category: 'command', message: outcome.message, data });

@@ -1,6 +1,9 @@
 import type { Lock } from '@smart-lock/api';
+import { SECOND_MS } from '@smart-lock/protocol';
 import { isStatus, type Core } from '../core';
 import { Listeners } from '../waiting';
+
+const CLOCK_SLACK_MS = 2 * SECOND_MS;
 
 function without<Value>(record: Record<string, Value>, ids: Set<string>): Record<string, Value> {
   return Object.fromEntries(Object.entries(record).filter(([id]) => !ids.has(id)));
@@ -78,5 +81,15 @@ export class Roster {
       }),
     });
     for (const id of lost) this.lost.emit(id);
+    this.dropFutureReadings();
+  }
+
+  /** A reading taken while the phone's clock ran fast would outrank every report until that time came. */
+  private dropFutureReadings(): void {
+    const horizon = this.core.clock.now() + CLOCK_SLACK_MS;
+    for (const [lockId, { reading, battery }] of Object.entries(this.core.state.doors)) {
+      if (Math.max(reading?.at ?? 0, battery?.at ?? 0) <= horizon) continue;
+      this.core.setDoor(lockId, { reading: undefined, battery: undefined, heardAt: undefined });
+    }
   }
 }

@@ -77,6 +77,11 @@ export class Visits {
     return run();
   }
 
+  /** The lock is to be visited when it is next heard, news or not. */
+  forget(hardwareId: string): void {
+    this.last.delete(hardwareId);
+  }
+
   /** Visits each lock that is heard with something new, until cancelled. */
   followNews(): Cancel {
     this.last.clear();
@@ -92,9 +97,9 @@ export class Visits {
     if (!lock) return claimed && state.online && this.unreleased.get().includes(hardwareId);
     const { pending, reading } = this.core.door(lock.id);
     if (pending) return false;
-    if (reading?.state === 'unknown') return true;
     // A bridge already carries the news, and a building's door has few slots for its many phones.
-    if (lock.bridge?.online && state.online && state.selectedLockId !== lock.id) return false;
+    const leftToBridge = lock.bridge?.online && state.online && state.selectedLockId !== lock.id;
+    if (leftToBridge && reading?.state !== 'unknown') return false;
     return last?.covered !== this.coverage(lock, news);
   }
 
