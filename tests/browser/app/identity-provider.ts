@@ -21,6 +21,7 @@ export async function startIdentityProvider(email: string) {
       const provider = new OidcProvider(issuer, {
         clients: [{ ...client, redirect_uris: [`${serverUrl}/auth/providers/callback`] }],
         claims: { openid: ['sub'], email: ['email', 'email_verified'], profile: ['name'] },
+        ttl: { AccessToken: 600, Grant: 600, IdToken: 600, Interaction: 600, Session: 600 },
         features: { devInteractions: { enabled: false } },
         findAccount: (_, sub) => ({
           accountId: sub,

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Icon, type IconShape } from './icon';
 import { Text } from './text';
@@ -24,7 +24,7 @@ export function NavItem({ label, href, icon, start, exact }: NavItemProps): Reac
     <Touchable
       aria-label={label}
       {...(isCurrent && { 'aria-current': 'page' })}
-      onPress={() => router.navigate(href, { dangerouslySingular: true })}
+      href={href}
       style={[styles.item, isCurrent && styles.current]}
     >
       {icon ? <Icon shape={icon} tone={tone} /> : start}

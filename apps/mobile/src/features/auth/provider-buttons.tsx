@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useServerInfo } from '../../lib/use-server-info';
-import { Banner, Button, messageOf, RADIUS, Section, useScheme } from '../../ui';
+import { Banner, Button, Caption, Column, messageOf, RADIUS, space, useScheme } from '../../ui';
 import { signInWithApple, startBrowserSignIn } from './provider-sign-in';
 
 const hasOwnSheet = (id: string): boolean => id === 'apple' && Platform.OS === 'ios';
@@ -18,7 +18,7 @@ export function ProviderButtons({ next }: { next: string }): ReactElement | null
   const signIn = useMutation({ mutationFn: (begin: () => Promise<void>) => begin() });
   if (!providers?.length) return null;
   return (
-    <Section title="Or" gap="sm">
+    <Column gap="sm">
       {providers.map(({ id, name }) =>
         hasOwnSheet(id) ? (
           <AppleAuthenticationButton
@@ -39,6 +39,9 @@ export function ProviderButtons({ next }: { next: string }): ReactElement | null
         ),
       )}
       {signIn.error && <Banner tone="danger" message={messageOf(signIn.error)} />}
-    </Section>
+      <Column style={{ paddingTop: space.lg }}>
+        <Caption>Or with your email</Caption>
+      </Column>
+    </Column>
   );
 }

@@ -45,7 +45,9 @@ export function SignInScreen(): ReactElement {
         }
       >
         {notice !== null && <Banner tone="open" message={notice} />}
+        <ProviderButtons next={next} />
         <Column>
+          {' '}
           <TextField form={form} name="email" label="Email" kind="email" next="password" />
           <Column gap="none">
             <TextField form={form} name="password" label="Password" kind="password" />
@@ -58,7 +60,6 @@ export function SignInScreen(): ReactElement {
             />
           </Column>
         </Column>
-        <ProviderButtons next={next} />
       </WelcomeScreen>
     </SignedOutOnly>
   );

@@ -37,7 +37,9 @@ export function SignUpScreen(): ReactElement {
         {isByInvite && (
           <Banner message="This server is by invitation. Use the address that your invite was sent to." />
         )}
+        <ProviderButtons next={next} />
         <Column>
+          {' '}
           <TextField
             form={form}
             name="displayName"
@@ -49,7 +51,6 @@ export function SignUpScreen(): ReactElement {
           <TextField form={form} name="email" label="Email" kind="email" next="password" />
           <TextField form={form} name="password" label="Password" kind="newPassword" hint={PASSWORD_HINT} />
         </Column>
-        <ProviderButtons next={next} />
       </WelcomeScreen>
     </SignedOutOnly>
   );

@@ -1,5 +1,6 @@
 import type { Lock, Membership } from '@smart-lock/api';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useAction } from '../../lib/queries';
 import { phone } from '../../platform/phone';
 import { confirm } from '../../ui';
@@ -21,6 +22,7 @@ export function useMembers(lock: Lock): UseQueryResult<Membership[]> {
     queryKey: ['locks', lock.id, 'members', lock.policyVersion, lock.confirmedPolicyVersion],
     queryFn: ({ signal }) => fetchMembers(lock.id, signal),
     placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
     refetchInterval: ({ state }) =>
       state.data?.some(({ status, atDoor }) => status === 'pending' || atDoor?.status === 'pending')
         ? WAITING_POLL_MS
