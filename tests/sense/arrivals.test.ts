@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@smart-lock/protocol';
 import { describe, expect, test } from 'vitest';
 import { WEEKDAYS_9_TO_5, type World, type WorldPhone } from '../world';
 import { worldForEachTest } from '../world/for-each-test';
+import { virtualHub } from '../world/virtual-hub';
 
 let world: World;
 worldForEachTest((fresh) => (world = fresh));
@@ -240,6 +241,38 @@ describe('the notification', () => {
     await replay(second);
     expect([door.motorRuns, owner.device.tray()]).toEqual([0, []]);
   });
+});
+
+test("another maker's lock calibrates without Bluetooth, and its notification works inside the radius alone", async () => {
+  const owner = await world.addPerson();
+  const { api, locks, sense, widget } = owner.app;
+  owner.radio.setStatus('denied');
+  const hub = virtualHub();
+  const { code } = await world.run(api.createBridgeCode());
+  await world.run((await world.newBridge([hub.driver])).running!.pair({ serverUrl: world.server.url, code }));
+  await world.advance(3 * SECOND_MS);
+  const bridge = (await world.run(api.listBridges())).items[0]!;
+  const body = { deviceId: bridge.devices[0]!.deviceId, name: 'Side', timezone: 'UTC' };
+  const { id: lockId } = await world.run(api.addBridgeLock({ params: { id: bridge.id }, body }));
+  await world.run(locks.refresh());
+  await world.run(sense.calibrate(lockId));
+  widget.setLocks([lockId]);
+  expect(owner.sense(lockId).modes).toEqual(['off', 'notify']);
+  await turnOn(owner, lockId, 'notify');
+  owner.goAway();
+  await world.advance(6 * MINUTE_MS);
+  owner.standAt(50);
+  await world.advance(SECOND_MS);
+  const tapUnlock = () => world.run(owner.device.tapNotification(owner.device.tray()[0]!.id, 'unlock'));
+
+  await muteGeofences(owner);
+  owner.standAt(150);
+  await tapUnlock();
+  expect(await owner.device.tapWidget(lockId, 'unlock')).toContain('confirm=unlock');
+  expect(hub.commands).toEqual([]);
+  owner.standAt(50);
+  await tapUnlock();
+  expect([hub.commands, owner.view(lockId).state]).toEqual([['unlock'], 'unlocked']);
 });
 
 describe('setting Sense up', () => {

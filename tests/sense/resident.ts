@@ -8,7 +8,7 @@ import {
   type SensePorts,
   type SenseTarget,
 } from '@smart-lock/app-core/testing';
-import { SECOND_MS, sleep, type Cancel, type Clock } from '@smart-lock/protocol';
+import { HOUR_MS, SECOND_MS, sleep, type Cancel, type Clock } from '@smart-lock/protocol';
 import type { SeededRandom } from '@smart-lock/simulator';
 
 /** How the front door's lock is heard from each room, in dBm. */
@@ -26,7 +26,7 @@ export class Resident {
   /** What each fix claims, how far it scatters, and how far off it is as a whole. */
   gps = { accuracyM: 10, scatterM: 8, driftM: 0 };
   bluetooth = true;
-  lastUnlockAt: number | null = null;
+  lastUnlockAt = -Infinity;
   onUnlock: (lockId: string) => void = () => undefined;
   onPrompt: () => void = () => undefined;
   private leg = { from: 0, to: 0, startedAt: 0, durationMs: 1 };
@@ -133,7 +133,8 @@ export class Resident {
       mayUnlock: () => true,
       read: async (lockId) => {
         await sleep(clock, 600);
-        return { unlocked: false, lastUnlockAt: lockId === 'front' ? this.lastUnlockAt : null };
+        const agoMs = lockId === 'front' ? clock.now() - this.lastUnlockAt : Infinity;
+        return { unlocked: false, unlockedAgoSec: agoMs <= HOUR_MS ? Math.floor(agoMs / SECOND_MS) : null };
       },
       unlock: async (lockId) => {
         this.onUnlock(lockId);

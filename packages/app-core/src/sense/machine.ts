@@ -45,8 +45,8 @@ export type SenseInput =
   | {
       type: 'at_door';
       unlocked: boolean;
-      /** When any door of the home was last unlocked. */
-      lastUnlockAt: number | null;
+      /** No door of the home has been unlocked since then. */
+      lastUnlockAt: number;
       shared: boolean;
     }
   | { type: 'not_reached' }
@@ -115,22 +115,27 @@ function afterOtherDoor(door: 'bolt' | 'access'): Step {
   return door === 'access' ? prompt('next_door') : skip('other_door');
 }
 
+function isProven({ provenAt = Infinity }: Absence, enteredAt: number): boolean {
+  return enteredAt - provenAt >= ARMING_MS;
+}
+
 function located(away: Absence, enteredAt: number, { outside, auto }: Input<'located'>): Step {
   if (outside && away.heardAt === undefined) return { presence: { ...away, enteredAt: undefined } };
   if (away.otherDoor) return afterOtherDoor(away.otherDoor);
   if (!auto) return prompt('arrived');
-  if (away.provenAt === undefined || enteredAt - away.provenAt < ARMING_MS) return prompt('unproven');
+  if (!isProven(away, enteredAt)) return prompt('unproven');
   return { presence: away, effect: { type: 'listen' } };
 }
 
 function atDoor(away: Absence, enteredAt: number, door: Input<'at_door'>): Step {
   if (away.otherDoor) return afterOtherDoor(away.otherDoor);
   if (door.unlocked) return skip('already_unlocked');
-  const lastUnlockAt = door.lastUnlockAt ?? -Infinity;
+  const { lastUnlockAt } = door;
   if (lastUnlockAt >= enteredAt) return door.shared ? prompt('maybe_inside') : skip('came_in');
   // The OS does not say how late an entry is, so that unlock may have been the user's own.
   if (lastUnlockAt > (away.seenAwayAt ?? away.since)) return prompt('maybe_inside');
-  if (away.exitRepeated && enteredAt - lastUnlockAt < ARMING_MS) return prompt('unproven');
+  const mayBeNewTrip = away.exitRepeated && enteredAt - lastUnlockAt < ARMING_MS;
+  if (mayBeNewTrip || !isProven(away, enteredAt)) return prompt('unproven');
   return { presence: null, effect: { type: 'unlock' } };
 }
 

@@ -74,10 +74,7 @@ function sensePorts({ core, nearby, visits, operator }: SenseParts, prompts: Pro
       ),
     async read(lockId, signal) {
       const reading = await visits.read(core.requireLock(lockId), signal);
-      if (!reading) return undefined;
-      const lastUnlockAt =
-        reading.unlockedAgoSec === null ? null : clock.now() - reading.unlockedAgoSec * SECOND_MS;
-      return { unlocked: reading.state === 'unlocked' && !reading.pulsing, lastUnlockAt };
+      return reading && { ...reading, unlocked: reading.state === 'unlocked' && !reading.pulsing };
     },
     async unlock(lockId) {
       const outcome = await operator.operate({ lockId, action: 'unlock', source: 'auto' });

@@ -22,10 +22,12 @@ const HOUSE_M = 25;
 const FROM_HOUSE_MS = 30 * SECOND_MS;
 /** A weak lock can go unheard for a few seconds, so the phone listens on after it has judged an exit real. */
 const SECOND_THOUGHTS_MS = 30 * SECOND_MS;
+const LOCK_MEMORY_SEC = 3600;
 
 export interface DoorReading {
   unlocked: boolean;
-  lastUnlockAt: number | null;
+  /** Null when the lock does not say, which it may do once an hour has passed. */
+  unlockedAgoSec: number | null;
 }
 
 export interface SensePorts extends Surroundings {
@@ -215,7 +217,7 @@ export class SenseWatcher {
     target: SenseTarget,
     until: number,
     parent: AbortSignal,
-  ): Promise<DoorReading | undefined> {
+  ): Promise<{ unlocked: boolean; lastUnlockAt: number } | undefined> {
     const { ports } = this;
     const heardIds = new Set<string>();
     const stop = ports.listen((lockId) => heardIds.add(lockId));
@@ -232,8 +234,10 @@ export class SenseWatcher {
           [target, ...others].map(({ lockId }) => ports.read(lockId, signal)),
         );
         if (!own) continue;
-        const times = [own, ...rest].flatMap((reading) => reading?.lastUnlockAt ?? []);
-        return { unlocked: own.unlocked, lastUnlockAt: times.length > 0 ? Math.max(...times) : null };
+        const ages = [own, ...rest].flatMap((reading) =>
+          reading ? (reading.unlockedAgoSec ?? LOCK_MEMORY_SEC) : [],
+        );
+        return { unlocked: own.unlocked, lastUnlockAt: ports.clock.now() - Math.min(...ages) * SECOND_MS };
       }
       return undefined;
     });
