@@ -206,6 +206,21 @@ describe('with no internet', () => {
     expect(commands.items).toMatchObject([{ path: 'ble', status: 'done', source: 'app' }]);
   });
 
+  test('a phone with no key keeps one report for each piece of news, not one for each advertisement', async () => {
+    const { owner, door, lockId } = await world.addHome();
+    await door.setPower(false);
+    await owner.tap(lockId, 'unlock');
+    owner.kill();
+    owner.keychain.delete(`key.${lockId}`);
+    owner.device.setOnline(false);
+    await door.setPower(true);
+    await owner.open();
+    await world.advance(5 * MINUTE_MS);
+
+    expect(JSON.parse(owner.stored.get('smart-lock.v1.reports')!).items).toHaveLength(1);
+    expect(await owner.tap(lockId, 'unlock')).toEqual({ kind: 'not_sent', message: MESSAGES.noKey });
+  });
+
   test('a network that swallows every request does not slow an unlock', async () => {
     const { owner, lockId } = await world.addHome();
     owner.intercept = () => new Promise(() => undefined);

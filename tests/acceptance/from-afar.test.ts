@@ -51,7 +51,7 @@ describe('the bridge', () => {
 
   test('at the door Bluetooth is used; when its reply is lost the bridge finishes the same command', async () => {
     const { owner, door, lockId } = await homeWithBridge();
-    expect(await owner.tap(lockId, 'unlock')).toMatchObject({ path: 'ble' });
+    expect(await owner.tap(lockId, 'unlock', { confirmed: true })).toMatchObject({ path: 'ble' });
     await world.advance(5 * SECOND_MS);
     door.onMotorStart(() => {
       world.air.intercept = ({ from, radio }) =>

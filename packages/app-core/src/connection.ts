@@ -52,7 +52,8 @@ export function createConnection(options: ConnectionOptions): ApiClient {
   }
 
   async function call(name: RouteName, input: { signal?: AbortSignal } = {}): Promise<unknown> {
-    const parents = [options.sessionSignal(), input.signal];
+    // A password reset ends the session, and must not be cut short by that.
+    const parents = [routes[name].caller === 'user' ? options.sessionSignal() : undefined, input.signal];
     let tried = false;
     try {
       const sent = await withTimeLimit(ports.clock, timeLimitOf(name), parents, async (signal) => {

@@ -144,7 +144,7 @@ export class Operator {
     }
 
     let near: Attempt = { kind: 'silent' };
-    if (radio === 'ready' && !order.confirmed && (!looked || nearby.isNear(lock.id))) {
+    if (radio === 'ready' && (nearby.isNear(lock.id) || !(looked || order.confirmed))) {
       near = await withTimeLimit(core.clock, BLUETOOTH_HEAD_START_MS, [signal], (headStart) =>
         byBluetooth(this.parts, tap, headStart),
       );
