@@ -106,7 +106,9 @@ test("6. an owner revokes a guest, and the lock leaves the guest's list", async 
   await press('Sharing');
   await press('Revoke Grace');
   await press(/^Revoke$/);
-  await expectText(/Not yet at the door|Confirmed by the door/);
+  await eventually(() =>
+    expect(handset.ui.screen.queryByRole('button', { name: 'Revoke Grace' })).toBeNull(),
+  );
   await handset.during(() => guest.refresh());
 
   expect(guest.state.locks).toEqual([]);

@@ -57,6 +57,8 @@ export function installNativeModules(handset: Handset, process: AppProcess) {
     BleManager,
     RNCDatePicker: {},
     RNCTimePicker: {},
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
     AndroidWidget: handset.widget.androidModule(),
     PermissionsAndroid: fakePermissionsAndroid(handset),
   });

@@ -44,23 +44,22 @@ export async function byBluetooth(parts: BluetoothParts, tap: Tap, signal: Abort
   const { core, keys, nearby, visits } = parts;
   const { lock, ...command } = tap;
 
-  async function renewedKey(): Promise<Credential | undefined> {
-    await unlessAborted(keys.renew(lock), signal);
-    return keys.get(lock.id);
-  }
-
   function send(credential: Credential): Promise<LockOutcome> {
     const courier = visits.courier(lock.hardwareId, lock.id);
     return core.lockClient.operate(lock.hardwareId, { ...command, credential, courier, signal });
   }
 
-  const key = (await keys.get(lock.id)) ?? (await renewedKey());
+  if (!(await keys.get(lock.id)) && (await unlessAborted(keys.renew(lock), signal)) === 'refused') {
+    return { kind: 'refused', message: MESSAGES.accessDenied };
+  }
+  const key = await keys.get(lock.id);
   if (!key) return { kind: 'not_sent', message: MESSAGES.noKey };
   if (!(await nearby.reach(lock.id, signal))) return { kind: 'silent' };
 
   let outcome = await send(key);
   if (outcome.status === 'refused' && STALE_KEY.includes(outcome.reason)) {
-    const fresh = await renewedKey();
+    await unlessAborted(keys.renew(lock), signal);
+    const fresh = await keys.get(lock.id);
     if (fresh && fresh.token !== key.token && !signal.aborted) outcome = await send(fresh);
   }
   if ('reading' in outcome && outcome.reading) visits.record(lock.id, outcome.reading);

@@ -16,6 +16,9 @@ const keyFacts = z
   .object({ terms: z.string(), askedAt: z.number(), policy: z.string().nullable() })
   .nullable();
 
+/** Undefined when the server could not be asked. */
+type Renewal = 'renewed' | 'refused' | undefined;
+
 /** All that a key depends on. When it changes, the key may no longer say what the server would. */
 function termsOf(lock: Lock): string {
   return JSON.stringify([lock.policyVersion, lock.offlineAccessDays, lock.timezone, lock.grants]);
@@ -24,7 +27,7 @@ function termsOf(lock: Lock): string {
 /** This phone's key to each lock, in the keychain. */
 export class Keys {
   private readonly loaded = new Map<string, Credential>();
-  private readonly renewing = new Map<string, Promise<void>>();
+  private readonly renewing = new Map<string, Promise<Renewal>>();
 
   constructor(
     private readonly core: Core,
@@ -47,7 +50,7 @@ export class Keys {
   }
 
   /** Never rejects. Without a new key, the old one stays. */
-  renew(lock: Lock): Promise<void> {
+  renew(lock: Lock): Promise<Renewal> {
     const renewal =
       this.renewing.get(lock.id) ??
       this.core.quietly(this.fetch(lock)).finally(() => this.renewing.delete(lock.id));
@@ -79,7 +82,7 @@ export class Keys {
     );
   }
 
-  private async fetch(lock: Lock): Promise<void> {
+  private async fetch(lock: Lock): Promise<Renewal> {
     const { api, clock, ports, signal } = this.core;
     const note = (policy: string | null): boolean =>
       this.facts(lock.id).set({ terms: termsOf(lock), askedAt: clock.now(), policy });
@@ -87,15 +90,17 @@ export class Keys {
       const { token, secret, policy } = await clock.learnFrom(() =>
         api.issueToken({ params: { id: lock.id } }),
       );
-      if (signal.aborted || !this.core.findLock(lock.id)) return;
+      if (signal.aborted || !this.core.findLock(lock.id)) return undefined;
       this.loaded.set(lock.id, { token, secret });
       note(policy);
       await ports.secrets.set(`key.${lock.id}`, JSON.stringify({ token, secret }));
+      return 'renewed';
     } catch (error) {
       // With no hours in the coming day there is no new key, but the old one may still lock up.
       if (isStatus(error, 403)) note(this.policy(lock.id));
       else if (isStatus(error, 404)) this.roster.drop([lock.id]);
       else throw error;
+      return 'refused';
     }
   }
 
