@@ -51,7 +51,8 @@ it.each([
     ];
     await revokedBefore.revoke();
 
-    const writer = keepWriting(kept);
+    const counter = await signUp(fetch, 'counter');
+    const writer = keepWriting(counter);
     const keyTurns = repeat(async () => {
       door.body.turnKey(door.nextAction());
       await door.sync(owner);
@@ -73,7 +74,9 @@ it.each([
 
     await expect(owner.api.listLocks()).rejects.toMatchObject({ status: 401 });
     const [ownerAgain, keptAgain] = [await signIn(fetch, owner), await signIn(fetch, kept)];
-    expect(Number((await keptAgain.api.getProfile()).displayName)).toBeGreaterThanOrEqual(writesAtBackup);
+    expect(
+      Number((await (await signIn(fetch, counter)).api.getProfile()).displayName),
+    ).toBeGreaterThanOrEqual(writesAtBackup);
     expect((await ownerAgain.api.getProfile()).reviewAccessSince).toBeDefined();
     expect((await door.feed(ownerAgain)).slice(-feedAtBackup.length)).toEqual(feedAtBackup);
 

@@ -62,6 +62,7 @@ async function furnish() {
   const person = await api.addPerson({ params, body: { email: 'person@example.com', name: 'Person' } });
   const webhook = await api.createWebhook({ params, body: { url: receiver.url } });
   const command = await api.createCommand({ body: { lockId: home.lockId, action: 'lock' } });
+  const bridgeCode = await api.createBridgeCode();
 
   const values: Record<string, string[]> = {
     locks: [home.lockId, lobby.lockId],
@@ -69,6 +70,11 @@ async function furnish() {
     memberships: [membership.id, pending.id],
     commands: [command.id],
     bridges: [home.bridge!.id],
+    bridgeId: [home.bridge!.id],
+    code: [bridgeCode.code, 'unknown'],
+    codes: [bridgeCode.id],
+    currentPassword: [TEST_PASSWORD],
+    newPassword: [TEST_PASSWORD],
     lockId: [home.lockId, lobby.lockId],
     membershipId: [invite.id, membership.id],
     groupId: [group.id],
@@ -172,7 +178,7 @@ it('answers no request generated from the OpenAPI document with a 500', async ()
       const response = await server.clock
         .run(server.fetch(url, { method, headers, body }))
         .catch(() => Response.error());
-      if (response.ok) succeeded.add(operationId);
+      if (response.status >= 200 && response.status < 400) succeeded.add(operationId);
       else if (response.status >= 500 || response.type === 'error')
         failed.set(operationId, { url, body, log: faults.at(-1) });
     }

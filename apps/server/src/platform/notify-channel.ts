@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from 'node:timers';
 import { SECOND_MS } from '@smart-lock/protocol';
 import pg from 'pg';
 import type { Logger } from 'pino';
