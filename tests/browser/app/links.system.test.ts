@@ -122,9 +122,13 @@ test("the browser's back button asks before it drops a half-written invite", asy
   const { page } = await stage.openPhone({ as: owner, path: `/locks/${door.lockId}/sharing` });
   await button(page, 'Invite').click();
   await field(page, 'Email').fill('half@exam');
-  await page.goBack();
+  await page.evaluate(() => history.back());
   await button(dialog(page), 'Keep editing').click();
   expect(await field(page, 'Email').inputValue()).toBe('half@exam');
+
+  await page.evaluate(() => history.back());
+  await button(dialog(page), 'Discard').click();
+  await expectScreen(page, 'Sharing');
 });
 
 test('the app can be pointed at another server, and refuses an address where none answers', async () => {

@@ -45,7 +45,7 @@ export function SwipeRow({ label, disabled, onSwipe, children }: SwipeRowProps):
     });
   });
   return (
-    <View {...(!disabled && responder.panHandlers)} style={[styles.frame, UNSELECTABLE]}>
+    <View {...(!disabled && responder.panHandlers)} style={UNSELECTABLE}>
       {isSwiping && (
         <View aria-hidden style={styles.behind}>
           <Text variant="label" tone="onAccent">
@@ -63,7 +63,6 @@ export function SwipeRow({ label, disabled, onSwipe, children }: SwipeRowProps):
 }
 
 const useStyles = makeStyles((colors) => ({
-  frame: { overflow: 'hidden' },
   behind: {
     position: 'absolute',
     inset: 0,

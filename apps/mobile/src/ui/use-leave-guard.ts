@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { confirm } from './confirm';
+import { useHistoryGuard } from './use-history-guard';
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
@@ -15,6 +16,7 @@ export function confirmDiscard(): Promise<boolean> {
 /** Asks before the user goes back from unsaved changes. The app's own redirects, as on sign-out, pass. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
+  useHistoryGuard(hasUnsavedChanges, confirmDiscard);
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
     const isGoingBack = action.type === 'GO_BACK' || action.type === 'POP';
     if (!isGoingBack) navigation.dispatch(action);

@@ -78,7 +78,8 @@ export function WindowsPicker({
   emptyLabel = 'Any time',
   label,
   hideLabel,
-  ...notes
+  hint,
+  error,
 }: WindowsPickerProps): ReactElement {
   // Kept here, because regrouping on each edit would merge two sets of hours as one passes the other.
   const [groups, setGroups] = useState(() => hoursOf(value));
@@ -88,7 +89,7 @@ export function WindowsPicker({
   };
   const isLimited = groups.length > 0;
   return (
-    <Field label={label} hideLabel={hideLabel} {...notes}>
+    <Field label={label} hideLabel={hideLabel} hint={hint}>
       <Column>
         <Segmented
           label={label}
@@ -108,6 +109,11 @@ export function WindowsPicker({
             onRemove={groups.length > 1 ? () => update(groups.filter((_, at) => at !== index)) : undefined}
           />
         ))}
+        {!!error && (
+          <Text variant="small" tone="danger" role="alert">
+            {error}
+          </Text>
+        )}
         {isLimited && (
           <>
             <Button
