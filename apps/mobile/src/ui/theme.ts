@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 
 const light = {
   ground: '#F5F8FC',
@@ -57,8 +58,22 @@ export const CONTROL_HEIGHT = 48;
 export const FORM_WIDTH = 560;
 const WIDE_FROM = 900;
 
+const readScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+let scheme = readScheme();
+const watchers = new Set<() => void>();
+Appearance.addChangeListener(() => {
+  scheme = readScheme();
+  for (const watcher of watchers) watcher();
+});
+
+function watchScheme(watcher: () => void): () => void {
+  watchers.add(watcher);
+  return () => watchers.delete(watcher);
+}
+
+/** On the web, `useColorScheme` misses a change that comes during a render, and leaves half a screen behind. */
 export function useScheme(): Scheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useSyncExternalStore(watchScheme, () => scheme);
 }
 
 export function useColors(): Colors {
