@@ -71,7 +71,7 @@ function watchScheme(watcher: () => void): () => void {
   return () => watchers.delete(watcher);
 }
 
-/** On the web, `useColorScheme` misses a change that comes during a render, and leaves half a screen behind. */
+/** One subscription for the whole app: with `useColorScheme`, Chromium now and then missed a change. */
 export function useScheme(): Scheme {
   return useSyncExternalStore(watchScheme, () => scheme);
 }
