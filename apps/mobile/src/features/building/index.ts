@@ -1,0 +1,1 @@
+export { BuildingNav } from './building-nav';
