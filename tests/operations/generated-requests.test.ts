@@ -56,17 +56,11 @@ async function furnish() {
     params: theirs.params,
     body: { inviteEmail: owner.email, role: 'guest' },
   });
-  const params = { id: (await api.createSite({ body: { name: 'Site' } })).id };
-  await api.addSiteDoor({ params, body: { lockId: lobby.lockId } });
-  const group = await api.createGroup({ params, body: { name: 'Group', lockIds: [lobby.lockId] } });
-  const person = await api.addPerson({ params, body: { email: 'person@example.com', name: 'Person' } });
-  const webhook = await api.createWebhook({ params, body: { url: receiver.url } });
   const command = await api.createCommand({ body: { lockId: home.lockId, action: 'lock' } });
   const bridgeCode = await api.createBridgeCode();
 
   const values: Record<string, string[]> = {
     locks: [home.lockId, lobby.lockId],
-    sites: [params.id],
     memberships: [membership.id, pending.id],
     commands: [command.id],
     bridges: [home.bridge!.id],
@@ -77,9 +71,6 @@ async function furnish() {
     newPassword: [TEST_PASSWORD],
     lockId: [home.lockId, lobby.lockId],
     membershipId: [invite.id, membership.id],
-    groupId: [group.id],
-    personId: [person.id],
-    webhookId: [webhook.id],
     userId: [guest.user.id, owner.user.id],
     hardwareId: [home.body.hardwareId, lobby.body.hardwareId],
     report: await home.syncOffline(),
@@ -91,7 +82,7 @@ async function furnish() {
     url: [receiver.url],
     uri: [receiver.url],
   };
-  values.uuid = [server.services.newId(), home.lockId, guest.user.id, group.id, person.id, command.id];
+  values.uuid = [server.services.newId(), home.lockId, guest.user.id, command.id];
   const known: Known = (name) => values[name] ?? values[name.replace(/s$/, '')];
   return { known, tokens: { user: owner.token, bridge: home.bridge!.token } };
 }

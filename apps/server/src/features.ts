@@ -1,10 +1,8 @@
 import { activityFeature } from './activity';
-import { apiKeysFeature } from './api-keys';
 import { auditFeature } from './audit';
 import { bridgesFeature } from './bridges';
 import { claimsFeature } from './claims';
 import { commandsFeature } from './commands';
-import { importsFeature } from './imports';
 import { liveFeature } from './live';
 import { locksFeature } from './locks';
 import { mailFeature } from './mail';
@@ -12,10 +10,8 @@ import type { Feature } from './platform';
 import { pushFeature } from './push';
 import { senseFeature } from './sense';
 import { sharingFeature } from './sharing';
-import { sitesFeature } from './sites';
 import { syncFeature } from './sync';
 import { tokensFeature } from './tokens';
-import { webhooksFeature } from './webhooks';
 
 /** Every feature but accounts, which is given this list. Hooks run in this order. */
 export const features: readonly Feature[] = [
@@ -29,11 +25,7 @@ export const features: readonly Feature[] = [
   bridgesFeature,
   senseFeature,
   sharingFeature,
-  sitesFeature,
-  importsFeature,
   auditFeature,
-  apiKeysFeature,
-  webhooksFeature,
   mailFeature,
   pushFeature,
 ];

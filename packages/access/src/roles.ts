@@ -7,6 +7,7 @@ const HOLDERS = {
   /** See the lock and one's own events. Locking and unlocking also need the schedule. */
   use: ['owner', 'admin', 'guest'],
   viewAllActivity: ['owner', 'admin'],
+  enterInLockdown: ['owner', 'admin'],
   manageGuests: ['owner', 'admin'],
   /** Rename, calibrate, and set the relock time. */
   configure: ['owner', 'admin'],

@@ -195,7 +195,7 @@ describe.each([
 test("the checks above leave out no screen but the building console's", async () => {
   const files = await readdir(new URL('../../../apps/mobile/src/app', import.meta.url), { recursive: true });
   const paths = files
-    .filter((file) => file.endsWith('.tsx') && !/_layout|\+not-found|sites/.test(file))
+    .filter((file) => file.endsWith('.tsx') && !/_layout|\+not-found/.test(file))
     .map((file) => `/app/${file}`.replace(/\/\(app\)|(\/index)?\.tsx/g, '').replace(/\[\w+]/g, ':id'));
   expect([...visitedPaths].map((path) => path.replace(/\/$/, ''))).toEqual(expect.arrayContaining(paths));
 });

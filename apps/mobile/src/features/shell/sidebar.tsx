@@ -6,7 +6,6 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhoneState } from '../../lib/use-phone';
 import { Column, DoorSymbol, makeStyles, NavItem, space } from '../../ui';
-import { BuildingNav } from '../building';
 import { Wordmark } from './wordmark';
 
 /** With more, the list on Locks is the better way in. */
@@ -46,7 +45,6 @@ export function Sidebar(): ReactElement {
           <NavItem label="Locks" href="/" icon={KeyRound} exact />
           <LockLinks />
         </Column>
-        <BuildingNav />
       </ScrollView>
       <View style={styles.foot}>
         <NavItem label="Profile" href="/profile" icon={CircleUser} />

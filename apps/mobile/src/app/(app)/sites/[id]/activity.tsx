@@ -1,1 +1,0 @@
-export { SiteActivityScreen as default } from '../../../../features/building/records/activity-screen';

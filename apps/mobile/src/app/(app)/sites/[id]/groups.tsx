@@ -1,1 +1,0 @@
-export { GroupsScreen as default } from '../../../../features/building/groups/groups-screen';

@@ -1,1 +1,0 @@
-export { DoorsScreen as default } from '../../../../features/building/doors/doors-screen';

@@ -1,1 +1,0 @@
-export { IntegrationsScreen as default } from '../../../../features/building/integrations/integrations-screen';

@@ -1,1 +1,0 @@
-export { PersonScreen as default } from '../../../../../features/building/people/person-screen';

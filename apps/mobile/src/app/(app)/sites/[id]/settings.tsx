@@ -1,1 +1,0 @@
-export { SiteSettingsScreen as default } from '../../../../features/building/settings/settings-screen';

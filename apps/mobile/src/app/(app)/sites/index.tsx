@@ -1,1 +1,0 @@
-export { SitesScreen as default } from '../../../features/building/sites-screen';

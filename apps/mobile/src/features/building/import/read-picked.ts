@@ -1,6 +1,0 @@
-import type { DocumentPickerAsset } from 'expo-document-picker';
-import { File } from 'expo-file-system';
-
-export function readPicked({ uri }: DocumentPickerAsset): Promise<ArrayBuffer> {
-  return new File(uri).arrayBuffer();
-}

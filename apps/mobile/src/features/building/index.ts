@@ -1,1 +1,0 @@
-export { BuildingNav } from './building-nav';

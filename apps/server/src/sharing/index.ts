@@ -1,0 +1,79 @@
+import { peopleRoutes } from '@smart-lock/api';
+import { eq } from 'drizzle-orm';
+import type { Feature } from '../platform';
+import { answer, openInvites, preview } from './answers';
+import { closeInvites, expireInvites, invite, INVITES_SENT, resend } from './invites';
+import { edit, listMembers, revoke, transfer } from './members';
+import { scheduleOf } from './rows';
+import { memberships } from './schema';
+
+export const sharingFeature: Feature = {
+  routes(router, services) {
+    const { transaction, limits } = services;
+    router.handle(peopleRoutes.listMemberships, ({ caller, params, query }) =>
+      listMembers(services, caller, params.id, query),
+    );
+    router.handle(peopleRoutes.createMembership, async ({ caller, params, body }) => {
+      await limits.consume(INVITES_SENT, caller.userId);
+      return transaction((tx) => invite(services, tx, caller, params.id, body));
+    });
+    router.handle(peopleRoutes.resendInvite, async ({ caller, params }) => {
+      await limits.consume(INVITES_SENT, caller.userId);
+      return transaction((tx) => resend(services, tx, caller, params.id));
+    });
+    router.handle(peopleRoutes.updateMembership, ({ caller, params, body }) =>
+      transaction((tx) => edit(services, tx, caller, params.id, body)),
+    );
+    router.handle(peopleRoutes.revokeMembership, ({ caller, params }) =>
+      transaction((tx) => revoke(services, tx, caller, params.id)),
+    );
+    router.handle(peopleRoutes.transferLock, ({ caller, params, body }) =>
+      transaction((tx) => transfer(services, tx, caller, params.id, body.membershipId)),
+    );
+    router.handle(peopleRoutes.listInvites, async ({ caller: { email, emailConfirmed } }) => ({
+      items: emailConfirmed
+        ? await openInvites(services, services.db, eq(memberships.inviteEmail, email))
+        : [],
+      nextCursor: null,
+      confirmationNeeded: !emailConfirmed,
+    }));
+    router.handle(peopleRoutes.previewInvite, ({ params, body }) =>
+      preview(services, params.membershipId, body.code),
+    );
+    router.handle(peopleRoutes.acceptInvite, ({ caller, params, body }) =>
+      transaction((tx) =>
+        answer(services, tx, caller, { id: params.membershipId, code: body.code, accept: true }),
+      ),
+    );
+    router.handle(peopleRoutes.declineInvite, ({ caller, params, body }) =>
+      transaction((tx) =>
+        answer(services, tx, caller, { id: params.membershipId, code: body.code, accept: false }),
+      ),
+    );
+  },
+
+  periodic: [expireInvites],
+
+  isInvited: async (services, db, email) =>
+    (await openInvites(services, db, eq(memberships.inviteEmail, email))).length > 0,
+
+  // Whoever held the account before its address was proved must not come back through an invite of their own.
+  async accountRecovered(services, tx, { userId, wasConfirmed }) {
+    if (!wasConfirmed) await closeInvites(services, tx, null, eq(memberships.createdBy, userId), 'revoked');
+  },
+
+  deletingAccount: (services, tx, { userId }) =>
+    closeInvites(services, tx, null, eq(memberships.createdBy, userId), 'revoked'),
+
+  async exportAccount({ db }, userId) {
+    const rows = await db.select().from(memberships).where(eq(memberships.userId, userId));
+    return {
+      memberships: rows.map((row) => ({
+        lockId: row.lockId,
+        role: row.role,
+        status: row.status,
+        ...scheduleOf(row),
+      })),
+    };
+  },
+};

@@ -1,0 +1,152 @@
+import { describeSchedule } from '@smart-lock/access';
+import type { Membership, MembershipChanges, Page } from '@smart-lock/api';
+import { DAY_MS } from '@smart-lock/protocol';
+import { and, eq, gt, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { OWNER_GRANT } from '../access/lock-lifecycle';
+import { requireAccess } from '../access/require-access';
+import { touchLocks } from '../locks/rows';
+import { locks } from '../locks/schema';
+import { holdLockAs } from '../locks/update';
+import { HttpError, invalid, onlyRow, type Services, type SessionCaller, type Tx } from '../platform';
+import { closeInvites, datesOf, requirePossible } from './invites';
+import {
+  change,
+  holdManaged,
+  holdMembership,
+  present,
+  presentOne,
+  requireManages,
+  scheduleOf,
+  statusOf,
+} from './rows';
+import { memberships, type MembershipRow } from './schema';
+
+const SHOWN_AFTER_CLOSING_MS = 90 * DAY_MS;
+
+export function cursorId(cursor: string): string {
+  if (!z.uuid().safeParse(cursor).success) throw invalid('cursor', 'Use the nextCursor of an earlier page.');
+  return cursor;
+}
+
+export async function listMembers(
+  services: Services,
+  caller: SessionCaller,
+  lockId: string,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<Page<Membership>> {
+  const { db } = services;
+  await requireAccess(services, db, caller, lockId, 'manageGuests');
+  const recent = or(
+    isNull(memberships.closedAt),
+    gt(memberships.closedAt, new Date(services.clock.now() - SHOWN_AFTER_CLOSING_MS)),
+  );
+  const after = cursor
+    ? sql`(${memberships.createdAt}, ${memberships.id}) > (select created_at, id from memberships seen where seen.id = ${cursorId(cursor)})`
+    : undefined;
+  const rows = await db
+    .select()
+    .from(memberships)
+    .where(and(eq(memberships.lockId, lockId), recent, after))
+    .orderBy(memberships.createdAt, memberships.id)
+    .limit(limit + 1);
+  const items = await present(services, db, rows.slice(0, limit));
+  return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+}
+
+function invitedBy({ lockId, userId }: MembershipRow): SQL | undefined {
+  return and(eq(memberships.lockId, lockId), sql`${memberships.createdBy} = ${userId}`);
+}
+
+export async function edit(
+  services: Services,
+  tx: Tx,
+  caller: SessionCaller,
+  id: string,
+  changes: MembershipChanges,
+): Promise<Membership> {
+  const { row, access } = await holdManaged(services, tx, caller, id);
+  if (row.closedAt)
+    throw new HttpError(409, 'membership_closed', 'This access has ended. Send a new invite.');
+  const edited = { ...row, ...scheduleOf(row), ...changes };
+  requireManages(access, edited.role);
+  if ('startsAt' in changes || 'endsAt' in changes || 'windows' in changes)
+    requirePossible(services, edited, access.timezone);
+  const summary = `Changed to ${edited.role}: ${describeSchedule(edited, access.timezone)}`;
+  const saved = await change(
+    services,
+    tx,
+    caller,
+    row,
+    { ...changes, ...datesOf(edited) },
+    { kind: 'changed', summary },
+  );
+  if (saved.role !== 'admin') await closeInvites(services, tx, caller, invitedBy(row), 'revoked');
+  return presentOne(services, tx, saved);
+}
+
+export async function revoke(
+  services: Services,
+  tx: Tx,
+  caller: SessionCaller,
+  id: string,
+): Promise<Membership & { letIn: Membership[] }> {
+  const own = await holdMembership(tx, id);
+  const isLeaving = own?.userId === caller.userId;
+  if (isLeaving) await requireAccess(services, tx, caller, own.lockId, 'leave');
+  let row = isLeaving ? own : (await holdManaged(services, tx, caller, id)).row;
+  if (!row.closedAt) {
+    const audit = isLeaving
+      ? ({ kind: 'left', summary: 'Left the lock' } as const)
+      : ({ kind: 'revoked', summary: 'Access was revoked' } as const);
+    row = await change(services, tx, caller, row, { status: 'revoked', closedAt: services.now() }, audit);
+    await closeInvites(services, tx, caller, invitedBy(row), 'revoked');
+  }
+  const letIn = isLeaving
+    ? []
+    : await tx
+        .select()
+        .from(memberships)
+        .where(and(invitedBy(row), eq(memberships.status, 'active'), ne(memberships.role, 'owner')));
+  return { ...(await presentOne(services, tx, row)), letIn: await present(services, tx, letIn) };
+}
+
+export async function transfer(
+  services: Services,
+  tx: Tx,
+  caller: SessionCaller,
+  lockId: string,
+  membershipId: string,
+): Promise<Membership> {
+  await holdLockAs(services, tx, caller, lockId, 'transfer');
+  const ofLock = eq(memberships.lockId, lockId);
+  const [heir] = await tx
+    .select()
+    .from(memberships)
+    .where(and(ofLock, eq(memberships.id, membershipId)));
+  if (!heir?.userId || heir.role === 'owner' || statusOf(heir, services.now()) !== 'active') {
+    throw invalid('membershipId', 'Choose someone else who has accepted their invite and still has access.');
+  }
+  const owner = onlyRow(
+    await tx
+      .select()
+      .from(memberships)
+      .where(and(ofLock, eq(memberships.role, 'owner'))),
+  );
+  await change(
+    services,
+    tx,
+    caller,
+    owner,
+    { role: 'admin' },
+    { kind: 'transferred', summary: 'Handed the lock over, and became an admin' },
+  );
+  await closeInvites(services, tx, caller, and(ofLock, eq(memberships.role, 'admin')), 'revoked');
+  await tx.update(locks).set({ ownerId: heir.userId }).where(eq(locks.id, lockId));
+  const saved = await change(services, tx, caller, heir, OWNER_GRANT, {
+    kind: 'transferred',
+    summary: 'Became the owner',
+  });
+  await touchLocks(services, tx, eq(locks.id, lockId));
+  return presentOne(services, tx, saved);
+}
