@@ -1,0 +1,107 @@
+import {
+  createService,
+  readConfig,
+  readIfPresent,
+  shareAdapter,
+  watchInputs,
+  writeDurably,
+  type Service,
+} from '@smart-lock/linux';
+import { pairingRequest, type PairingRequest } from '@smart-lock/protocol/pairing';
+import { join } from 'node:path';
+import { startBridge, type Bridge } from './bridge';
+import { bridgeConfig, type BridgeConfig } from './config';
+import { hubDriver } from './hubs/hub-driver';
+import { loadHub } from './hubs/load';
+import { networkManager } from './network-manager';
+import type { BridgePorts } from './ports';
+
+/** Tells a service manager that starting the bridge again will not help. */
+export const NOT_PAIRED_EXIT_CODE = 3;
+
+export interface BridgeOptions extends Pick<BridgePorts, 'clock' | 'randomBytes' | 'log'> {
+  dataDir: string;
+  /** The default is bridge.json in the data folder, which need not exist. */
+  config?: string;
+  /** Start as if the button had been pressed. */
+  pair?: boolean;
+  /** With `code`, links the bridge to this server without a phone. */
+  server?: string;
+  code?: string;
+}
+
+function notPaired(message: string): Error {
+  const advice = 'Start it with --pair, or with --server and --code from the app.';
+  return Object.assign(new Error(`${message} ${advice}`), { exitCode: NOT_PAIRED_EXIT_CODE });
+}
+
+async function loadConfig({ dataDir, config: path }: BridgeOptions): Promise<BridgeConfig> {
+  const config = await readConfig(path ?? join(dataDir, 'bridge.json'), bridgeConfig);
+  if (!config && path) throw new Error(`--config: there is no file at ${path}.`);
+  return config ?? bridgeConfig.parse({});
+}
+
+function linkRequestOf({ server: serverUrl, code }: BridgeOptions): PairingRequest | undefined {
+  if (serverUrl === undefined && code === undefined) return undefined;
+  if (serverUrl === undefined || code === undefined) throw new Error('Give --server and --code together.');
+  const { data, error } = pairingRequest.safeParse({ serverUrl, code });
+  if (error?.issues[0]?.path[0] === 'serverUrl')
+    throw new Error('--server: expected an http or https address.');
+  if (error) throw new Error('--code: expected the eight characters that the app shows.');
+  return data;
+}
+
+async function link(bridge: Bridge, request: PairingRequest): Promise<void> {
+  const reply = await bridge.pair(request);
+  if (reply.ok) return;
+  if (reply.reason === 'code-refused')
+    throw new Error('The server refused the code. Get a new one in the app.');
+  if (reply.reason === 'storage-failed') throw new Error('The link could not be saved in the data folder.');
+  throw new Error(`There is no Smart Lock Controller server answering at ${request.serverUrl}.`);
+}
+
+/** The bridge on a Linux machine. */
+export async function runBridge(options: BridgeOptions): Promise<Service> {
+  const { clock, randomBytes, log } = options;
+  const request = linkRequestOf(options);
+  const { hubs, button, gpioChip, bluetooth = hubs.length === 0 ? 0 : false } = await loadConfig(options);
+  if (bluetooth === false && (options.pair || button)) {
+    throw new Error('Pairing by phone needs Bluetooth. Set "bluetooth" in the configuration, usually to 0.');
+  }
+  const folder = join(options.dataDir, 'bridge');
+  const statePath = join(folder, 'state.json');
+  const host = { clock, randomBytes, log, folder };
+  const drivers = await Promise.all(hubs.map(async (hub) => hubDriver(hub.name, await loadHub(hub, host))));
+
+  return createService(async ({ defer, fail }) => {
+    const adapter =
+      bluetooth === false ? undefined : await shareAdapter({ device: bluetooth, clock, onFault: fail });
+    defer(() => adapter?.close());
+    const bridge = await startBridge({
+      clock,
+      randomBytes,
+      log,
+      fetch,
+      drivers,
+      storage: { read: () => readIfPresent(statePath), write: (text) => writeDurably(statePath, text) },
+      radio: adapter?.radio,
+      peripheral: adapter?.peripheral,
+      wifi: networkManager(log),
+    });
+    defer(() => bridge.stop());
+
+    if (request) await link(bridge, request);
+    if (options.pair) bridge.pressButton();
+    if (button) {
+      const inputs = await watchInputs(gpioChip, { button }, clock, fail);
+      defer(inputs.close);
+      inputs.onChange((_, pressed) => (pressed ? bridge.pressButton() : undefined));
+      log.info({ status: bridge.status() }, 'The bridge is running. Its button starts pairing.');
+      return;
+    }
+    if (bridge.status() === 'unpaired') throw notPaired('This bridge is not paired yet.');
+    const removed = notPaired('This bridge was removed in the app.');
+    if (bridge.status() === 'revoked') throw removed;
+    void bridge.revoked.then(() => (bridge.status() === 'pairing' ? undefined : fail(removed)));
+  });
+}

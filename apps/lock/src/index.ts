@@ -1,0 +1,1 @@
+export { runLock, switchLockOff, type LockOptions } from './run';

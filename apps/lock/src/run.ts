@@ -1,0 +1,105 @@
+import { startFirmware, type LockStorage, type RealTimeClock } from '@smart-lock/firmware';
+import {
+  claimOutputs,
+  createService,
+  openHardwareClock,
+  openPeripheral,
+  readConfig,
+  readIfPresent,
+  releaseOutputs,
+  watchInputs,
+  writeDurably,
+  type Service,
+} from '@smart-lock/linux';
+import type { Clock, RandomBytes } from '@smart-lock/protocol';
+import { join } from 'node:path';
+import { watchBattery } from './battery';
+import { inputsOf, lockConfig, outputsOf, type LockConfig } from './config';
+import { gpioHardware } from './hardware';
+
+export interface LockOptions {
+  dataDir: string;
+  /** The wiring file. The default is lock.json in the data folder. */
+  config?: string;
+  clock: Clock;
+  randomBytes: RandomBytes;
+  log: Record<'info' | 'warn', (details: object, message: string) => void>;
+}
+
+type ConfigPlace = Pick<LockOptions, 'dataDir' | 'config'>;
+
+async function loadConfig({
+  dataDir,
+  config: path = join(dataDir, 'lock.json'),
+}: ConfigPlace): Promise<LockConfig> {
+  const config = await readConfig(path, lockConfig);
+  if (!config) throw new Error(`${path} is missing. It says how the lock is wired: see docs/diy-lock.md.`);
+  return config;
+}
+
+export function fileStorage(folder: string): LockStorage {
+  return {
+    read: (name) => readIfPresent(join(folder, `${name}.json`)),
+    write: (name, text) => writeDurably(join(folder, `${name}.json`), text),
+  };
+}
+
+/** For a board with no backed-up clock: the time is lost at every start, until the next sync. */
+function volatileClock(clock: Clock): RealTimeClock {
+  let offset: number | undefined;
+  return {
+    read: () => (offset === undefined ? undefined : Math.round(clock.monotonic() + offset)),
+    set(time) {
+      offset = time - clock.monotonic();
+    },
+  };
+}
+
+/** The firmware on a Linux board. */
+export async function runLock(options: LockOptions): Promise<Service> {
+  const { clock, randomBytes, log } = options;
+  const config = await loadConfig(options);
+  const onError = (error: unknown): void =>
+    log.warn({ reason: String(error) }, 'The lock carried on after a fault');
+
+  return createService(async ({ defer, fail }) => {
+    // First of all, so that an output left on by a crash goes off even if the rest cannot start.
+    const outputs = await claimOutputs(config.gpioChip, outputsOf(config), clock, fail);
+    defer(outputs.close);
+    const inputs = await watchInputs(config.gpioChip, inputsOf(config), clock, fail);
+    defer(inputs.close);
+    const battery = await watchBattery(config.battery, clock, onError);
+    defer(battery.close);
+    const rtc = config.rtc === false ? undefined : await openHardwareClock(config.rtc, clock, onError);
+    defer(() => rtc?.close());
+    const adapter = await openPeripheral(
+      { device: config.bluetooth, clock, onFault: fail },
+      config.connections,
+    );
+    defer(adapter.close);
+    defer(() => outputs.activate(undefined));
+
+    const firmware = await startFirmware({
+      type: config.type,
+      clock,
+      rtc: rtc ?? volatileClock(clock),
+      randomBytes,
+      storage: fileStorage(join(options.dataDir, 'lock')),
+      hardware: gpioHardware(config, { inputs, outputs, clock }, battery),
+      peripheral: adapter.peripheral,
+      onError,
+    });
+    defer(() => firmware.stop());
+    const { hardwareId, claimed } = firmware;
+    log.info(
+      { hardwareId },
+      claimed ? 'The lock is running' : 'The lock is running. Choose Add lock in the app.',
+    );
+  });
+}
+
+/** Switches the strike or motor off, for a service manager to run after the lock has ended. */
+export async function switchLockOff(place: ConfigPlace): Promise<void> {
+  const config = await loadConfig(place);
+  await releaseOutputs(config.gpioChip, Object.values(outputsOf(config)));
+}

@@ -1,0 +1,112 @@
+import { DAY_MS } from '@smart-lock/protocol';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { startTestServer, type TestServer } from '../testing';
+import { claimDoor, shareDoor } from '../testing/doors';
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+async function invited(access = {}) {
+  const [owner, guest] = [await server.signUp(), await server.signUp()];
+  const door = await claimDoor(server, owner);
+  const { params } = door;
+  const invite = await owner.api.createMembership({
+    params,
+    body: { inviteEmail: ` ${guest.email.toUpperCase()}`, ...access },
+  });
+  const proof = { params: { membershipId: invite.id }, body: { code: invite.inviteCode } };
+  return { owner, guest, door, params, invite, proof };
+}
+
+describe('an invite', () => {
+  it('opens nothing until accepted, and works once', async () => {
+    const { guest, params, proof } = await invited();
+    await expect(guest.api.getLock({ params })).rejects.toMatchObject({ status: 404 });
+    await guest.api.acceptInvite(proof);
+    expect(await guest.api.getLock({ params })).toMatchObject({ role: 'guest' });
+    await expect(guest.api.acceptInvite(proof)).rejects.toMatchObject({ code: 'invite_used' });
+  });
+
+  it("is refused to someone else's account, and stays open", async () => {
+    const { guest, proof } = await invited();
+    const other = await server.signUp();
+    await expect(other.api.acceptInvite(proof)).rejects.toMatchObject({ code: 'invite_for_another' });
+    await expect(other.api.acceptInvite({ params: proof.params })).rejects.toMatchObject({ status: 404 });
+    expect(await guest.api.acceptInvite(proof)).toMatchObject({ status: 'active' });
+  });
+
+  it('expires after 14 days, and can be resent with a new link', async () => {
+    const { owner, guest, invite, proof } = await invited();
+    await server.clock.advance(14 * DAY_MS);
+    await server.runDueJobs();
+    await expect(guest.api.acceptInvite(proof)).rejects.toMatchObject({ code: 'invite_expired' });
+    const { inviteCode: code } = await owner.api.resendInvite({ params: { id: invite.id } });
+    await expect(server.client().previewInvite(proof)).rejects.toMatchObject({ status: 404 });
+    expect(await guest.api.acceptInvite({ ...proof, body: { code } })).toMatchObject({ status: 'active' });
+  });
+
+  it('is refused for a bad address, an impossible schedule or a second time, and nothing changes', async () => {
+    const { owner, guest, params } = await invited();
+    const inviteEmail = 'new@example.com';
+    for (const [body, field] of [
+      [{ inviteEmail: 'nobody' }, 'inviteEmail'],
+      [{ inviteEmail: guest.email }, 'inviteEmail'],
+      [{ inviteEmail, startsAt: '2040-01-02T00:00:00Z', endsAt: '2040-01-01T00:00:00Z' }, 'endsAt'],
+    ] as const) {
+      await expect(owner.api.createMembership({ params, body })).rejects.toMatchObject({ field });
+    }
+    expect((await owner.api.listMemberships({ params })).items).toHaveLength(2);
+  });
+});
+
+describe('a member', () => {
+  it('keeps every field that an edit leaves out', async () => {
+    const access = {
+      endsAt: '2040-01-01T00:00:00.000Z',
+      windows: [{ weekday: 1, startMin: 60, endMin: 120 }],
+      proximityAllowed: true,
+    };
+    const { owner, invite } = await invited(access);
+    const edited = await owner.api.updateMembership({
+      params: { id: invite.id },
+      body: { remoteAllowed: false },
+    });
+    expect(edited).toMatchObject({ ...access, role: 'guest', widgetAllowed: true, remoteAllowed: false });
+  });
+
+  it('cannot widen their own access as an admin, and their pending invites end with it', async () => {
+    const { owner, guest: admin, door, params, invite, proof } = await invited({ role: 'admin' });
+    await admin.api.acceptInvite(proof);
+    const own = { id: invite.id };
+    await expect(admin.api.updateMembership({ params: own, body: { endsAt: null } })).rejects.toMatchObject({
+      status: 403,
+    });
+    const friend = await server.signUp();
+    await shareDoor(door, admin, friend);
+    const pending = await admin.api.createMembership({ params, body: { inviteEmail: 'later@example.com' } });
+
+    const { letIn } = await owner.api.revokeMembership({ params: own });
+
+    expect(letIn.map(({ inviteEmail }) => inviteEmail)).toEqual([friend.email]);
+    expect(
+      (await owner.api.listMemberships({ params })).items.find(({ id }) => id === pending.id)?.status,
+    ).toBe('revoked');
+  });
+
+  it('can be given the lock, after which the former owner may leave', async () => {
+    const { owner, guest, params, invite, proof } = await invited();
+    await guest.api.acceptInvite(proof);
+    const own = { id: (await owner.api.getLock({ params })).membershipId! };
+    await expect(owner.api.revokeMembership({ params: own })).rejects.toMatchObject({ status: 403 });
+
+    await owner.api.transferLock({ params, body: { membershipId: invite.id } });
+
+    expect(await guest.api.getLock({ params })).toMatchObject({ role: 'owner', ownerId: guest.user.id });
+    await owner.api.revokeMembership({ params: own });
+    await expect(owner.api.getLock({ params })).rejects.toMatchObject({ status: 404 });
+    expect((await guest.api.listLockAudit({ params })).items[0]).toMatchObject({ kind: 'left' });
+  });
+});
