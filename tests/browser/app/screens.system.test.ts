@@ -192,7 +192,7 @@ describe.each([
   });
 });
 
-test("the checks above leave out no screen but the building console's", async () => {
+test('the checks above leave out no screen', async () => {
   const files = await readdir(new URL('../../../apps/mobile/src/app', import.meta.url), { recursive: true });
   const paths = files
     .filter((file) => file.endsWith('.tsx') && !/_layout|\+not-found/.test(file))

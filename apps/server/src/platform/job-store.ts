@@ -2,9 +2,10 @@ import { hash } from 'node:crypto';
 import { HOUR_MS, SECOND_MS, type Clock } from '@smart-lock/protocol';
 import type { Logger } from 'pino';
 import { PgBoss, type Db as BossDb, type JobWithMetadata } from 'pg-boss';
-import type { Tx } from './database';
+import { transactionsOn, type Tx } from './database';
 import type { Connection, Engine } from './engine';
 import type { MasterKey } from './master-key';
+import { lockForSetup } from './migrations';
 import type { Job, JobQueue, Wakeups } from './services';
 
 export const JOBS_TOPIC = 'jobs';
@@ -48,7 +49,17 @@ export class JobStore implements JobQueue {
     this.boss.on('error', (error) => parts.log.warn({ err: error }, 'The job queue failed'));
   }
 
-  async start(jobs: readonly Job<never>[]): Promise<void> {
+  /** Processes take turns: two that install pg-boss's schema at once can collide in spite of its own lock. */
+  start(jobs: readonly Job<never>[]): Promise<void> {
+    const { engine } = this.parts;
+    if (engine.kind === 'embedded') return this.install(jobs);
+    return transactionsOn(engine)(async (tx) => {
+      await lockForSetup(tx.$client);
+      await this.install(jobs);
+    });
+  }
+
+  private async install(jobs: readonly Job<never>[]): Promise<void> {
     await this.boss.start();
     const existing = new Set((await this.boss.getQueues()).map(({ name }) => name));
     for (const { name } of jobs) {

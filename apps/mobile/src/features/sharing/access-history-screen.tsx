@@ -32,8 +32,8 @@ function AccessHistory({ view: { lock } }: LockScreenProps): ReactElement {
             />
           ) : (
             <Column gap="none" role="region" aria-label="Entries" tabIndex={0}>
-              {entries.map(({ id, summary, actorName, occurredAt }) => (
-                <Row key={id} title={summary}>
+              {entries.map(({ id, summary, subject, actorName, occurredAt }) => (
+                <Row key={id} title={summary} detail={subject ?? undefined}>
                   <Text variant="mono">
                     {[describeMoment(Date.parse(occurredAt), lock.timezone), actorName]
                       .filter(Boolean)
