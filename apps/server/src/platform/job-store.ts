@@ -50,9 +50,10 @@ export class JobStore implements JobQueue {
   }
 
   /** Processes take turns: two that install pg-boss's schema at once can collide in spite of its own lock. */
-  start(jobs: readonly Job<never>[]): Promise<void> {
+  async start(jobs: readonly Job<never>[]): Promise<void> {
     const { engine } = this.parts;
-    if (engine.kind === 'embedded') return this.install(jobs);
+    const { rows } = await engine.query("select from pg_namespace where nspname = 'pgboss'");
+    if (rows.length > 0 || engine.kind === 'embedded') return this.install(jobs);
     return transactionsOn(engine)(async (tx) => {
       await lockForSetup(tx.$client);
       await this.install(jobs);

@@ -84,7 +84,7 @@ const environment = z.object({
   SMART_LOCK_DATA: z.string().default(() => join(homedir(), '.smart-lock')),
   DATABASE_URL: postgresUrl.optional(),
   DATABASE_DIRECT_URL: postgresUrl.optional(),
-  DATABASE_POOL_SIZE: whole(1, 1000).default(10),
+  DATABASE_POOL_SIZE: whole(2, 1000).default(10),
   MASTER_KEY: z
     .string()
     .transform(parseMasterSecret)
