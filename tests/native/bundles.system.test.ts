@@ -21,7 +21,7 @@ function sourcesOf(platform: string): string[] {
 }
 
 describe.each([
-  ['ios', 'radio/ble-radio.ts', 'widget/widget.ts'],
+  ['ios', 'radio/ble-radio.ts', 'widget/widget.tsx'],
   ['android', 'radio/ble-radio.ts', 'widget/widget.android.tsx'],
   ['web', 'radio/web-radio.ts', 'platform/ports.web.ts'],
 ])('the %s release bundle', (platform, ...adapters) => {

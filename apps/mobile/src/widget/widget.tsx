@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { glue } from '../platform/glue';
 import { ignore } from '../platform/ignore';
 
-/** The iOS side of targets/widget. Android has a file of its own. */
+/** The iOS side of targets/widget. Metro prefers the Android twin only when both have the same extension. */
 export const widget: WidgetPort = {
   available: true,
   publish: (snapshot) => glue.showWidget(JSON.stringify(snapshot)),
