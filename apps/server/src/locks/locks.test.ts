@@ -93,6 +93,7 @@ describe('claiming', () => {
     const oldId = door.lockId;
     await door.operate(seller, 'unlock');
     const keptOffline = await door.syncOffline();
+    await server.runDueJobs();
     door.body.factoryReset();
     await server.clock.settle();
 
