@@ -11,10 +11,15 @@ import type { Settings } from '../platform/settings';
 import { FORMAT, VERSION, type Batch, type End, type Header } from './format';
 import { ownTables } from './tables';
 
+/** Newer Node versions also end a line at U+2028 and U+2029, which JSON leaves unescaped. */
+function jsonLine(value: unknown): string {
+  return JSON.stringify(value).replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
+}
+
 const ROWS_PER_BATCH = 2000;
 
 async function* lines(connection: Connection, header: Header): AsyncGenerator<string> {
-  const line = (value: Header | Batch | End): string => `${JSON.stringify(value)}\n`;
+  const line = (value: Header | Batch | End): string => `${jsonLine(value)}\n`;
   yield line(header);
   let totalRows = 0;
   for (const table of await ownTables(connection)) {
